@@ -1,0 +1,18 @@
+import type {NetworkMonitor} from '../../src/native/NetworkMonitor';
+import type {Unsubscribe} from '../../src/native/Subscription';
+
+export class FakeNetworkMonitor implements NetworkMonitor {
+  isConnected = true;
+  private readonly listeners = new Set<(isConnected: boolean) => void>();
+
+  subscribe(listener: (isConnected: boolean) => void): Unsubscribe {
+    this.listeners.add(listener);
+    listener(this.isConnected);
+    return () => this.listeners.delete(listener);
+  }
+
+  setConnected(isConnected: boolean): void {
+    this.isConnected = isConnected;
+    [...this.listeners].forEach(listener => listener(isConnected));
+  }
+}
