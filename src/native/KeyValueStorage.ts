@@ -1,4 +1,7 @@
-/** Durable storage. A write that has resolved survives a power cut. */
+/**
+ * Persistent storage. Each write is atomic, and survives a crash once it has
+ * resolved. A power cut can roll back the most recent writes.
+ */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

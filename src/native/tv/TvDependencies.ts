@@ -1,5 +1,5 @@
 import type {ComponentType} from 'react';
-import type {ViewProps} from 'react-native';
+import type {PressableProps, ViewProps} from 'react-native';
 import type {SharedDependencies} from '../SharedDependencies';
 import type {AppLauncher} from './AppLauncher';
 import type {DeviceCleaner} from './DeviceCleaner';
@@ -30,4 +30,6 @@ export interface FocusGuideProps extends ViewProps {
 export interface TvInputDependencies {
   remoteControl: RemoteControl;
   FocusGuide: ComponentType<FocusGuideProps>;
+  /** A `Pressable` that honors `hasTVPreferredFocus`. */
+  Pressable: ComponentType<PressableProps>;
 }
