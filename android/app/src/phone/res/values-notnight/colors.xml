@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#F9F9F9</color>
+</resources>
