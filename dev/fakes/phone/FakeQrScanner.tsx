@@ -1,0 +1,41 @@
+import {useEffect, type ReactElement} from 'react';
+import {View} from 'react-native';
+import type {
+  QrCameraProps,
+  QrScanner,
+} from '../../../src/native/phone/QrScanner';
+
+type CameraPermission = Awaited<ReturnType<QrScanner['requestPermission']>>;
+
+export class FakeQrScanner implements QrScanner {
+  permission: CameraPermission = 'granted';
+  private readonly listeners = new Set<(text: string) => void>();
+
+  async requestPermission(): Promise<CameraPermission> {
+    return this.permission;
+  }
+
+  /** Holds a QR code with `text` in front of every mounted camera. */
+  scanText(text: string): void {
+    this.listeners.forEach(listener => listener(text));
+  }
+
+  readonly Camera = (props: QrCameraProps): ReactElement => (
+    <FakeCamera {...props} listeners={this.listeners} />
+  );
+}
+
+function FakeCamera({
+  listeners,
+  onScan,
+  style,
+}: QrCameraProps & {listeners: Set<(text: string) => void>}): ReactElement {
+  useEffect(() => {
+    listeners.add(onScan);
+    return () => {
+      listeners.delete(onScan);
+    };
+  }, [listeners, onScan]);
+
+  return <View testID="camera" style={style} />;
+}

@@ -1,0 +1,31 @@
+/** A key starts with the event stream topic that invalidates it, if there is one. */
+export const queryKeys = {
+  account: ['account'],
+  notificationPermission: ['notificationPermission'],
+  timeZones: ['timeZones'],
+  providers: (language: string) => ['providers', language],
+
+  properties: ['properties'],
+  propertyLists: ['properties', 'list'],
+  propertyOverview: ['properties', 'list', 'overview'],
+  propertyList: (filter: {search?: string; connectionId?: string}) => [
+    'properties',
+    'list',
+    filter,
+  ],
+  property: (propertyId: string) => ['properties', 'detail', propertyId],
+  guestScreen: (propertyId: string) => [
+    'properties',
+    'detail',
+    propertyId,
+    'guestScreen',
+  ],
+
+  connections: ['connections'],
+  connectionList: ['connections', 'list'],
+  connection: (connectionId: string) => ['connections', 'detail', connectionId],
+
+  runs: ['runs'],
+  runList: ['runs', 'list'],
+  run: (runId: string) => ['runs', 'detail', runId],
+} as const;
