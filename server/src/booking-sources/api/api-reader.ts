@@ -1,0 +1,142 @@
+import type {AxiosResponse} from 'axios';
+import {z} from 'zod';
+import {BookingSourceError} from '../booking-source.error';
+import type {SkippedRecord} from '../booking-source.types';
+import {getOrderingMs, idSchema} from '../source-values';
+import type {Booking} from './api-provider.types';
+import type {SendRequest} from './oauth-session';
+import {parseResponse} from './parse-response';
+
+// Ends the read when a provider ignores the paging parameters.
+const MAX_PAGE_COUNT = 100;
+
+type Query = Record<string, string | number | boolean | string[] | undefined>;
+
+interface PagePosition<Item> {
+  pageNumber: number;
+  previousItems: Item[];
+}
+
+export interface Page<Item = unknown> {
+  items: Item[];
+  hasMore: boolean;
+}
+
+/** An adapter's only access to its provider during one read. It can send nothing but GET. */
+export class ApiReader {
+  readonly skippedRecords: SkippedRecord[] = [];
+  requestCount = 0;
+
+  constructor(private readonly sendRequest: SendRequest) {}
+
+  async getResource<Body>(
+    path: string,
+    query: Query,
+    schema: z.ZodType<Body>,
+  ): Promise<Body> {
+    return parseResponse(await this.sendGet(path, query), schema);
+  }
+
+  /** Like `getResource`, but 404 gives null. */
+  async findResource<Body>(
+    path: string,
+    query: Query,
+    schema: z.ZodType<Body>,
+  ): Promise<Body | null> {
+    const response = await this.sendGet(path, query);
+    return response.status === 404 ? null : parseResponse(response, schema);
+  }
+
+  async readPages<Item = unknown>(
+    readPage: (position: PagePosition<Item>) => Promise<Page<Item>>,
+  ): Promise<Item[]> {
+    const items: Item[] = [];
+    for (let pageNumber = 1; pageNumber <= MAX_PAGE_COUNT; pageNumber++) {
+      const page = await readPage({pageNumber, previousItems: items});
+      items.push(...page.items);
+      if (!page.hasMore || page.items.length === 0) {
+        return items;
+      }
+    }
+    throw new BookingSourceError('responseMalformed');
+  }
+
+  /** Keeps only the fields that `schema` lists, and skips the records that it rejects. */
+  parseProperties<Parsed>(
+    records: unknown[],
+    schema: z.ZodType<Parsed>,
+    idField = 'id',
+  ): Parsed[] {
+    return this.parseRecords('property', records, schema, idField);
+  }
+
+  parseBookings(
+    records: unknown[],
+    schema: z.ZodType<Booking>,
+    idField = 'id',
+  ): Booking[] {
+    const orderedSchema = schema.refine(hasOrderedTimes, {path: ['departure']});
+    return this.parseRecords('stay', records, orderedSchema, idField);
+  }
+
+  private parseRecords<Parsed>(
+    recordType: SkippedRecord['recordType'],
+    records: unknown[],
+    schema: z.ZodType<Parsed>,
+    idField: string,
+  ): Parsed[] {
+    return records.flatMap(record => {
+      const result = schema.safeParse(record);
+      if (result.success) {
+        return [result.data];
+      }
+      this.skippedRecords.push({
+        recordType,
+        recordId: getRecordId(record, idField),
+        invalidFields: result.error.issues.map(issue => issue.path.join('.')),
+      });
+      return [];
+    });
+  }
+
+  private sendGet(path: string, query: Query): Promise<AxiosResponse<string>> {
+    this.requestCount++;
+    // `indexes: null` repeats the name of an array parameter without brackets.
+    return this.sendRequest({
+      url: path,
+      params: query,
+      paramsSerializer: {indexes: null},
+    });
+  }
+}
+
+export function getRecordId(record: unknown, idField: string): string | null {
+  return (
+    z.object({[idField]: idSchema}).safeParse(record).data?.[idField] ?? null
+  );
+}
+
+function hasOrderedTimes({segments}: Booking): boolean {
+  return segments.every(
+    ({arrival, departure}) =>
+      getOrderingMs(arrival) <= getOrderingMs(departure),
+  );
+}
+
+/** For a provider that reports a total. A full page is never trusted to be the last. */
+export function createPage(
+  items: unknown[],
+  paging: {
+    previousItems: unknown[];
+    pageSize: number;
+    totalCount?: number | null;
+  },
+): Page {
+  const readCount = paging.previousItems.length + items.length;
+  return {
+    items,
+    hasMore:
+      items.length >= paging.pageSize ||
+      readCount < (paging.totalCount ?? Infinity),
+  };
+}

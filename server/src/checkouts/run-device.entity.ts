@@ -1,0 +1,80 @@
+import {
+  Column,
+  Entity,
+  Index,
+  JoinColumn,
+  ManyToOne,
+  PrimaryColumn,
+} from 'typeorm';
+
+import {Device} from '../devices/device.entity';
+import {CheckoutRun} from './checkout-run.entity';
+import type {
+  ClearError,
+  ClearRequestKind,
+  ClearStatus,
+  DeviceRunResult,
+} from './run-results';
+
+/** One TV's part in a run. */
+@Entity('run_device')
+@Index(['deviceId', 'startedAt'])
+@Index(['deviceId'], {
+  where: "result = 'pending' OR clear_request_id IS NOT NULL",
+})
+@Index(['startedAt'], {where: "result = 'pending' AND NOT is_silence_alerted"})
+export class RunDevice {
+  @PrimaryColumn('uuid')
+  runId!: string;
+
+  @ManyToOne(() => CheckoutRun, {onDelete: 'CASCADE'})
+  @JoinColumn()
+  run?: CheckoutRun;
+
+  @PrimaryColumn('uuid')
+  deviceId!: string;
+
+  @ManyToOne(() => Device, {onDelete: 'CASCADE'})
+  @JoinColumn()
+  device?: Device;
+
+  /** A copy: the TV can later belong to another host, whose label must stay private. */
+  @Column('text', {nullable: true})
+  roomLabel!: string | null;
+
+  /** A copy of the run's, so that one index finds a TV's latest run. */
+  @Column('timestamptz')
+  startedAt!: Date;
+
+  @Column('timestamptz', {nullable: true})
+  finishedAt!: Date | null;
+
+  @Column('text', {default: 'pending'})
+  result!: DeviceRunResult;
+
+  @Column('integer', {default: 0})
+  failedAppCount!: number;
+
+  @Column('text', {nullable: true})
+  accountsStatus!: ClearStatus | null;
+
+  @Column('text', {nullable: true})
+  accountsError!: ClearError | null;
+
+  @Column('timestamptz', {nullable: true})
+  accountsFinishedAt!: Date | null;
+
+  /** The host's request that the TV has not answered yet. */
+  @Column('uuid', {nullable: true})
+  clearRequestId!: string | null;
+
+  @Column('text', {nullable: true})
+  clearRequestKind!: ClearRequestKind | null;
+
+  @Column('timestamptz', {nullable: true})
+  clearRequestedAt!: Date | null;
+
+  /** The alert of rule 17 was raised. */
+  @Column('boolean', {default: false})
+  isSilenceAlerted!: boolean;
+}

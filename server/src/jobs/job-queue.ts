@@ -1,0 +1,119 @@
+import {
+  Injectable,
+  Logger,
+  type OnModuleDestroy,
+  type OnModuleInit,
+} from '@nestjs/common';
+import {
+  Logger as WorkerLogger,
+  run,
+  type Runner,
+  type RunnerOptions,
+  runOnce,
+  type TaskList,
+} from 'graphile-worker';
+import {DataSource, type EntityManager} from 'typeorm';
+import {Ticker} from '../clock/ticker';
+import {Settings} from '../config/settings';
+
+const CONCURRENT_JOB_COUNT = 8;
+const WORKER_POOL_SIZE = 4;
+const DEFAULT_MAX_ATTEMPTS = 15;
+const RECOVERY_INTERVAL_MS = 60_000;
+const ABANDONED_AFTER_MINUTES = 10;
+
+interface JobOptions {
+  /** Replaces a waiting job that has the same key. */
+  jobKey?: string;
+  maxAttempts?: number;
+  /** Lower numbers run first; the default is 0. */
+  priority?: number;
+}
+
+/** Retried background jobs, stored in PostgreSQL by graphile-worker. */
+@Injectable()
+export class JobQueue implements OnModuleInit, OnModuleDestroy {
+  private readonly logger = new Logger(JobQueue.name);
+  private readonly taskList: TaskList = {};
+  private runner: Runner | null = null;
+
+  constructor(
+    private readonly settings: Settings,
+    private readonly dataSource: DataSource,
+    private readonly ticker: Ticker,
+  ) {}
+
+  onModuleInit(): void {
+    this.ticker.register('unlockAbandonedJobs', RECOVERY_INTERVAL_MS, () =>
+      this.unlockAbandonedJobs(),
+    );
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    await this.runner?.stop();
+  }
+
+  registerTask<Payload>(
+    name: string,
+    execute: (payload: Payload) => Promise<unknown>,
+  ): void {
+    this.taskList[name] = async payload => {
+      await execute(payload as Payload);
+    };
+  }
+
+  /** The job exists only if the transaction of `manager` commits. */
+  async addJob(
+    manager: EntityManager,
+    name: string,
+    payload: object,
+    options: JobOptions = {},
+  ): Promise<void> {
+    const {
+      jobKey = null,
+      maxAttempts = DEFAULT_MAX_ATTEMPTS,
+      priority = 0,
+    } = options;
+    await manager.query(
+      'SELECT 1 FROM graphile_worker.add_job($1, $2, job_key => $3, max_attempts => $4, priority => $5)',
+      [name, JSON.stringify(payload), jobKey, maxAttempts, priority],
+    );
+  }
+
+  async start(): Promise<void> {
+    this.runner = await run({
+      ...this.getRunnerOptions(),
+      concurrency: CONCURRENT_JOB_COUNT,
+      parsedCronItems: [],
+    });
+  }
+
+  /** Runs jobs one after another until none is due. */
+  async runDueJobs(): Promise<void> {
+    await runOnce(this.getRunnerOptions());
+  }
+
+  private getRunnerOptions(): RunnerOptions {
+    return {
+      connectionString: this.settings.databaseUrl,
+      maxPoolSize: WORKER_POOL_SIZE,
+      taskList: this.taskList,
+      // Nest's shutdown hooks stop the runner.
+      noHandleSignals: true,
+      // The metadata of a log call is dropped, because it holds the job's payload.
+      logger: new WorkerLogger(
+        () => (level, message) =>
+          this.logger[String(level) === 'error' ? 'error' : 'debug'](message),
+      ),
+    };
+  }
+
+  /** graphile-worker itself leaves the jobs of a killed instance locked for four hours. */
+  private async unlockAbandonedJobs(): Promise<void> {
+    await this.dataSource.query(
+      `SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
+       FROM graphile_worker.jobs WHERE locked_at < now() - make_interval(mins => $1)`,
+      [ABANDONED_AFTER_MINUTES],
+    );
+  }
+}

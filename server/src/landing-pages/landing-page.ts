@@ -1,0 +1,64 @@
+import {createHash} from 'node:crypto';
+import {compile} from 'handlebars';
+
+export interface LandingPage {
+  heading: string;
+  explanation: string;
+  /** The afterstay:// address that the page opens. */
+  appUrl: string;
+  /** A link code, shown so that the host can type it instead. */
+  code?: string;
+}
+
+const STYLE = `
+*{box-sizing:border-box}
+body{margin:0;min-height:100vh;display:grid;place-items:center;padding:24px 16px;color:#fff;text-align:center;
+font:16px/1.5 Inter,-apple-system,'Segoe UI',Roboto,sans-serif;
+background:radial-gradient(circle at 100% 0,rgba(90,140,220,.34),transparent 60%),linear-gradient(160deg,#1a2440,#12182e 45%,#0a0e1a)}
+main{width:100%;max-width:400px}
+header{display:flex;gap:12px;align-items:center;justify-content:center;margin-bottom:24px;font-size:22px;font-weight:700}
+section{padding:32px 24px;border:1px solid rgba(255,255,255,.13);border-radius:20px;background:rgba(255,255,255,.07)}
+h1{margin:0 0 8px;font-size:26px;line-height:1.2}
+p{margin:0;color:#b8c3d9}
+code{display:block;margin-top:24px;font:700 26px/1.2 ui-monospace,Menlo,monospace;letter-spacing:4px;overflow-wrap:anywhere}
+a{display:block;margin-top:24px;padding:14px;border-radius:14px;background:#2f74cc;color:#fff;font-weight:600;text-decoration:none}
+a:active{background:#275fa8}
+a:focus-visible{outline:3px solid #fff;outline-offset:3px}
+footer{margin:24px 16px 0;color:#b8c3d9;font-size:14px}`;
+
+/** The page's address can hold a sign-in token, so it loads nothing, and is neither cached nor passed on. */
+export const LANDING_PAGE_HEADERS = {
+  'content-type': 'text/html; charset=utf-8',
+  'cache-control': 'no-store',
+  'referrer-policy': 'no-referrer',
+  'x-robots-tag': 'noindex',
+  'content-security-policy': `default-src 'none'; frame-ancestors 'none'; style-src 'sha256-${createHash('sha256').update(STYLE).digest('base64')}'`,
+};
+
+/** Handlebars escapes each value. The button serves browsers that open an app only after a tap. */
+export const renderLandingPage = compile<LandingPage>(`<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="theme-color" content="#1a2440">
+<meta http-equiv="refresh" content="0; url={{appUrl}}">
+<title>{{heading}} · Afterstay</title>
+<style>${STYLE}</style>
+</head>
+<body>
+<main>
+<header>
+<svg width="40" height="40" viewBox="0 0 40 40" fill="none" aria-hidden="true"><rect width="40" height="40" rx="12" fill="#2f74cc"/><g stroke="#fff" stroke-width="2.2" stroke-linecap="round" stroke-linejoin="round"><rect x="9" y="11" width="22" height="15" rx="3"/><path d="M16 30h8M16 18.5l3 3 5.5-5.5"/></g></svg>
+Afterstay
+</header>
+<section>
+<h1>{{heading}}</h1>
+<p>{{explanation}}</p>
+{{#if code}}<code>{{code}}</code>{{/if}}
+<a href="{{appUrl}}">Open Afterstay</a>
+</section>
+<footer>Nothing happens? Open this link on the phone that has the Afterstay app.</footer>
+</main>
+</body>
+</html>`);

@@ -1,0 +1,21 @@
+import {Controller, Get} from '@nestjs/common';
+import {ApiOkResponse, ApiSchema} from '@nestjs/swagger';
+import {HostOnly} from '../auth/auth.decorators';
+import {TextField} from '../common/fields';
+
+@ApiSchema({name: 'TimeZoneList'})
+class TimeZoneListDto {
+  @TextField({isArray: true})
+  items!: string[];
+}
+
+/** Exists because Hermes, the phone's JavaScript engine, cannot list time zones. */
+@Controller('time-zones')
+@HostOnly()
+export class TimeZonesController {
+  @Get()
+  @ApiOkResponse({type: TimeZoneListDto})
+  listTimeZones(): TimeZoneListDto {
+    return {items: Intl.supportedValuesOf('timeZone')};
+  }
+}

@@ -1,0 +1,118 @@
+import type {SourceStay} from '../booking-sources/booking-source.types';
+import type {ReservationInput} from '../reservations/derive-reservation';
+import {getBookedEnd} from '../reservations/effective-checkout';
+import type {Reservation} from '../reservations/reservation.entity';
+import {
+  getLocalDate,
+  resolveStayTimes,
+  type StayTimes,
+  type TimeSettings,
+} from './resolve-stay-times';
+
+export type PlannedProperty = TimeSettings & {id: string};
+
+const NOT_MISSING = {missingSince: null, missingSyncCount: 0};
+
+export function hasStarted(stay: Reservation, now: Date): boolean {
+  return stay.startsAt <= now && stay.startsAt <= stay.checkoutAt;
+}
+
+/** Returns what the reservations of one reported stay should be, changed or not. */
+export function planReportedStay(
+  source: SourceStay,
+  stored: Reservation | undefined,
+  property: PlannedProperty,
+  now: Date,
+): ReservationInput[] {
+  const times =
+    source.status === 'confirmed' ? resolveSourceTimes(source, property) : null;
+  const openStay = stored && getBookedEnd(stored) > now ? stored : undefined;
+
+  if (times === null) {
+    return openStay ? [planStayWithoutTimes(source, openStay, now)] : [];
+  }
+  // Past stays are history. Leaving them alone also keeps a purged name from being imported again.
+  if (times.departureAt <= now && openStay === undefined) {
+    return [];
+  }
+
+  const reported: ReservationInput = {
+    ...times,
+    ...NOT_MISSING,
+    propertyId: property.id,
+    externalId: source.externalId,
+    guestFirstName: source.guestFirstName ?? stored?.guestFirstName ?? null,
+    sourceArrival: source.arrival,
+    sourceDeparture: source.departure,
+    status: 'confirmed',
+    endedAt: null,
+  };
+  if (stored === undefined) {
+    return [reported];
+  }
+  if (!hasStarted(stored, now)) {
+    return [{...reported, id: stored.id}];
+  }
+  if (isLaterPeriod(reported, stored, property.timeZone, now)) {
+    return openStay ? [cancelStay(openStay, now), reported] : [reported];
+  }
+  // The guest may be present, so only a check-in moves a started stay's arrival later.
+  const isArrivalAccepted =
+    times.arrivalAt < stored.arrivalAt ||
+    (source.checkedInAt !== null && times.arrivalAt <= now);
+  const arrivalAt = isArrivalAccepted ? times.arrivalAt : stored.arrivalAt;
+  return [{...reported, id: stored.id, arrivalAt}];
+}
+
+export function cancelStay(stay: Reservation, now: Date): ReservationInput {
+  return {...stay, status: 'cancelled', endedAt: now};
+}
+
+function resolveSourceTimes(
+  {arrival, departure, checkedInAt}: SourceStay,
+  property: PlannedProperty,
+): StayTimes | null {
+  const times = resolveStayTimes(arrival, departure, property);
+  if (times === null || times.departureAt <= times.arrivalAt) {
+    return null;
+  }
+  return checkedInAt !== null && new Date(checkedInAt) < times.departureAt
+    ? {...times, arrivalAt: new Date(checkedInAt)}
+    : times;
+}
+
+function planStayWithoutTimes(
+  {status}: SourceStay,
+  stay: Reservation,
+  now: Date,
+): ReservationInput {
+  switch (status) {
+    case 'cancelled':
+      return cancelStay(stay, now);
+    case 'checkedOut':
+      return {...stay, endedAt: now};
+    case 'confirmed':
+    case 'unknown':
+      return {...stay, ...NOT_MISSING, endedAt: null};
+  }
+}
+
+/**
+ * Rule 2: an arrival moved to a later day ends a started stay. A later day that has already
+ * begun is only a correction, since the booking still has the guest in the property.
+ */
+function isLaterPeriod(
+  reported: ReservationInput,
+  stored: Reservation,
+  timeZone: string | null,
+  now: Date,
+): boolean {
+  const reportedDate = getLocalDate(reported.sourceArrival, timeZone);
+  const storedDate = getLocalDate(stored.sourceArrival, timeZone);
+  const isLaterDay =
+    reportedDate !== null && storedDate !== null && reportedDate > storedDate;
+  return (
+    (isLaterDay && reported.arrivalAt > now) ||
+    reported.arrivalAt >= stored.departureAt
+  );
+}

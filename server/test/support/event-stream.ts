@@ -1,0 +1,47 @@
+import {once} from 'node:events';
+import {get, type IncomingMessage} from 'node:http';
+import {createParser} from 'eventsource-parser';
+import {expect, onTestFinished, vi} from 'vitest';
+import type {TestInstance} from './test-instance';
+
+const EVENT_TIMEOUT_MS = 15_000;
+
+/** Subscribes until the end of the current test. */
+export async function openEventStream(
+  server: TestInstance,
+  path: string,
+  token: string,
+) {
+  const request = get(server.url + path, {
+    headers: {authorization: `Bearer ${token}`},
+    agent: false,
+  });
+  const [response] = (await once(request, 'response')) as [IncomingMessage];
+  onTestFinished(() => void request.destroy());
+  expect(response.statusCode).toBe(200);
+
+  const events: {name?: string; data: unknown}[] = [];
+  const parser = createParser({
+    onEvent: ({event, data}) =>
+      events.push({name: event, data: JSON.parse(data)}),
+  });
+  response.setEncoding('utf8').on('data', chunk => parser.feed(chunk));
+
+  return {
+    /** The received events that `waitForEvent` has not returned yet. */
+    events,
+    closed: new Promise(resolve => response.on('close', resolve)),
+    /** Removes the oldest event called `name`, and returns its data. */
+    waitForEvent: (name: string) =>
+      vi.waitFor(
+        () => {
+          const index = events.findIndex(event => event.name === name);
+          if (index === -1) {
+            throw new Error(`No ${name} event received on ${path}`);
+          }
+          return events.splice(index, 1)[0].data;
+        },
+        {timeout: EVENT_TIMEOUT_MS, interval: 10},
+      ),
+  };
+}
