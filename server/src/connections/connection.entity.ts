@@ -2,8 +2,7 @@ import {
   Column,
   Entity,
   Index,
-  JoinColumn,
-  ManyToOne,
+  ForeignKey,
   PrimaryGeneratedColumn,
 } from 'typeorm';
 import {Host} from '../auth/host.entity';
@@ -14,18 +13,15 @@ export const CONNECTION_STATUSES = ['ok', 'failing', 'revoked'] as const;
 
 export type ConnectionStatus = (typeof CONNECTION_STATUSES)[number];
 
-@Entity('connection')
+@Entity()
 @Index(['hostId', 'accountDigest'], {unique: true})
 export class Connection {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 
-  @Column('uuid', {name: 'host_id'})
+  @Column('uuid')
+  @ForeignKey(() => Host, {onDelete: 'CASCADE'})
   hostId!: string;
-
-  @ManyToOne(() => Host, {onDelete: 'CASCADE'})
-  @JoinColumn({name: 'host_id'})
-  host?: Host;
 
   @Column('text')
   kind!: ConnectionKind;
@@ -36,15 +32,15 @@ export class Connection {
   @Column('text')
   name!: string;
 
-  @Column('text', {name: 'encrypted_credential'})
+  @Column('text')
   encryptedCredential!: string;
 
   /** Digest of the provider and its account id, which can be a secret. */
-  @Column('text', {name: 'account_digest'})
+  @Column('text')
   accountDigest!: string;
 
   /** Stored in clear because the phone shows it again. It can only request a sync. */
-  @Column('text', {name: 'webhook_token', nullable: true, unique: true})
+  @Column('text', {nullable: true, unique: true})
   webhookToken!: string | null;
 
   @Column('text', {default: 'ok'})
@@ -53,38 +49,38 @@ export class Connection {
   @Column('text', {nullable: true})
   failure!: ConnectionFailure | null;
 
-  @Column('timestamptz', {name: 'failing_since', nullable: true})
+  @Column('timestamptz', {nullable: true})
   failingSince!: Date | null;
 
-  @Column('integer', {name: 'skipped_record_count', default: 0})
+  @Column('integer', {default: 0})
   skippedRecordCount!: number;
 
   /** When the last successful sync began. */
-  @Column('timestamptz', {name: 'last_sync_at', nullable: true})
+  @Column('timestamptz', {nullable: true})
   lastSyncAt!: Date | null;
 
   /** When the last sync began, successful or not. */
-  @Column('timestamptz', {name: 'last_attempt_at'})
+  @Column('timestamptz')
   lastAttemptAt!: Date;
 
-  @Column('timestamptz', {name: 'next_poll_at'})
+  @Column('timestamptz')
   nextPollAt!: Date;
 
   /** A sync is owed while this exceeds `servedRequestCount`. */
-  @Column('integer', {name: 'sync_request_count', default: 0})
+  @Column('integer', {default: 0})
   syncRequestCount!: number;
 
   /** The value of `syncRequestCount` when the last ended sync began. */
-  @Column('integer', {name: 'served_request_count', default: 0})
+  @Column('integer', {default: 0})
   servedRequestCount!: number;
 
   /** Identifies the sync in progress. Only that sync may store its result. */
-  @Column('uuid', {name: 'lease_id', nullable: true})
+  @Column('uuid', {nullable: true})
   leaseId!: string | null;
 
-  @Column('timestamptz', {name: 'lease_expires_at', nullable: true})
+  @Column('timestamptz', {nullable: true})
   leaseExpiresAt!: Date | null;
 
-  @Column('timestamptz', {name: 'created_at'})
+  @Column('timestamptz')
   createdAt!: Date;
 }

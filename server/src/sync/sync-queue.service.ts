@@ -57,6 +57,21 @@ export class SyncQueue {
     return rows[0] ?? null;
   }
 
+  /**
+   * For a caller that holds a property's lock, which a sync takes after the connection's, so
+   * waiting could deadlock. A locked connection has a sync under way that sees the caller's change.
+   */
+  async requestSyncUnlessLocked(
+    manager: EntityManager,
+    connectionId: string,
+  ): Promise<void> {
+    await manager.query(
+      `UPDATE connection SET sync_request_count = sync_request_count + 1
+       WHERE id IN (SELECT id FROM connection WHERE id = $1 FOR NO KEY UPDATE SKIP LOCKED)`,
+      [connectionId],
+    );
+  }
+
   /** False once the request is served or the connection is deleted. */
   isRequestPending(
     connectionId: string,
@@ -76,20 +91,24 @@ export class SyncQueue {
     );
   }
 
-  claimDueSyncs(now: Date): Promise<SyncLease[]> {
+  /** `providerIds` leaves the connections of a newer release's providers to its instances. */
+  claimDueSyncs(providerIds: string[], now: Date): Promise<SyncLease[]> {
     return this.claimLeases(
       `id = ANY (ARRAY(
         SELECT id FROM connection due
-        WHERE ${IS_UNLEASED}
+        WHERE provider = ANY (:providerIds) AND ${IS_UNLEASED}
           AND (${IS_REQUESTED} OR (${IS_POLL_DUE}) OR ${IS_PRE_CHECKOUT_SYNC_DUE})
         ORDER BY ${IS_REQUESTED} DESC, next_poll_at
         LIMIT ${MAX_CLAIMS_PER_TICK}
         FOR NO KEY UPDATE SKIP LOCKED))`,
-      {now},
+      {providerIds, now},
     );
   }
 
   async renewLeases(leases: SyncLease[]): Promise<void> {
+    if (leases.length === 0) {
+      return;
+    }
     // A locked row is being written by its sync; waiting for it would delay the other renewals.
     await this.dataSource.query(
       `UPDATE connection SET lease_expires_at = now() + interval '${LEASE_DURATION}'

@@ -1,0 +1,124 @@
+import {setTimeout as delay} from 'node:timers/promises';
+import {
+  type BeforeApplicationShutdown,
+  Injectable,
+  Logger,
+  type OnModuleInit,
+} from '@nestjs/common';
+import {BookingSourceRegistry} from '../booking-sources/booking-source.registry';
+import {Clock} from '../clock/clock';
+import {Ticker} from '../clock/ticker';
+import {createNotFoundException} from '../common/api-exception';
+import {type SyncLease, SyncQueue} from './sync-queue.service';
+import {SyncRunner} from './sync-runner.service';
+
+const CLAIM_INTERVAL_MS = 1000;
+const LEASE_RENEWAL_INTERVAL_MS = 4000;
+const COMPLETION_CHECK_INTERVAL_MS = 100;
+
+/** Starts this instance's syncs. None waits for another, so a slow provider delays only itself. */
+@Injectable()
+export class SyncScheduler implements OnModuleInit, BeforeApplicationShutdown {
+  private readonly logger = new Logger(SyncScheduler.name);
+  private readonly activeSyncs = new Map<SyncLease, Promise<void>>();
+  private isShuttingDown = false;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly ticker: Ticker,
+    private readonly registry: BookingSourceRegistry,
+    private readonly queue: SyncQueue,
+    private readonly runner: SyncRunner,
+  ) {}
+
+  onModuleInit(): void {
+    this.ticker.register('renewSyncLeases', LEASE_RENEWAL_INTERVAL_MS, () =>
+      this.queue.renewLeases([...this.activeSyncs.keys()]),
+    );
+    this.ticker.register('startDueSyncs', CLAIM_INTERVAL_MS, () =>
+      this.startDueSyncs(),
+    );
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    this.isShuttingDown = true;
+    await this.waitForActiveSyncs();
+  }
+
+  async queueWebhookSync(webhookToken: string): Promise<void> {
+    const request = await this.queue.requestSync({webhookToken});
+    if (request === null) {
+      throw createNotFoundException('Webhook');
+    }
+    await this.startRequestedSync(request.connectionId);
+  }
+
+  /** Resolves when a sync that began after this call has ended, on any instance. */
+  async syncAndWait(hostId: string, connectionId: string): Promise<void> {
+    const request = await this.queue.requestSync({id: connectionId, hostId});
+    if (request === null) {
+      throw createNotFoundException('Connection');
+    }
+    do {
+      const syncs = await this.startRequestedSync(connectionId);
+      await (syncs.length > 0
+        ? Promise.all(syncs)
+        : delay(COMPLETION_CHECK_INTERVAL_MS));
+    } while (
+      !this.isShuttingDown &&
+      (await this.queue.isRequestPending(connectionId, request.requestNumber))
+    );
+  }
+
+  async waitForActiveSyncs(): Promise<void> {
+    while (this.activeSyncs.size > 0) {
+      await Promise.all(this.activeSyncs.values());
+    }
+  }
+
+  private async startDueSyncs(): Promise<void> {
+    const providerIds = this.registry
+      .listSources()
+      .map(source => source.description.id);
+    for (const lease of await this.queue.claimDueSyncs(
+      providerIds,
+      this.clock.getNow(),
+    )) {
+      void this.startSync(lease);
+    }
+  }
+
+  /** Returns the started sync, or none when the request is left to the lease's holder. */
+  private async startRequestedSync(
+    connectionId: string,
+  ): Promise<Promise<void>[]> {
+    const leases = this.isShuttingDown
+      ? []
+      : await this.queue.claimRequestedSync(connectionId);
+    return leases.map(lease => this.startSync(lease));
+  }
+
+  private startSync(lease: SyncLease): Promise<void> {
+    const sync = this.runSync(lease).finally(() =>
+      this.activeSyncs.delete(lease),
+    );
+    this.activeSyncs.set(lease, sync);
+    return sync;
+  }
+
+  private async runSync(lease: SyncLease): Promise<void> {
+    try {
+      const {isRequestedAgain} = await this.runner.runSync(lease);
+      if (isRequestedAgain) {
+        await this.startRequestedSync(lease.connectionId);
+      }
+    } catch (error) {
+      // The sync stays due, and is claimed again when its lease expires.
+      this.logger.error({
+        error,
+        connectionId: lease.connectionId,
+        message: 'Sync result was not stored',
+      });
+    }
+  }
+}
