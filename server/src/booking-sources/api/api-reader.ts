@@ -10,7 +10,12 @@ import {parseResponse} from './parse-response';
 // Ends the read when a provider ignores the paging parameters.
 const MAX_PAGE_COUNT = 100;
 
+const recordSchema = z.looseObject({});
+
 type Query = Record<string, string | number | boolean | string[] | undefined>;
+
+/** The name of a record's id field, or a function that builds the id. */
+type IdSource = string | ((record: unknown) => string | null);
 
 interface PagePosition<Item> {
   pageNumber: number;
@@ -76,14 +81,14 @@ export class ApiReader {
     idField = 'id',
   ): Booking[] {
     const orderedSchema = schema.refine(hasOrderedTimes, {path: ['departure']});
-    return this.parseRecords('stay', records, orderedSchema, idField);
+    return this.parseRecords('stay', records, orderedSchema, idSource);
   }
 
   private parseRecords<Parsed>(
     recordType: SkippedRecord['recordType'],
     records: unknown[],
     schema: z.ZodType<Parsed>,
-    idField: string,
+    idSource: IdSource,
   ): Parsed[] {
     return records.flatMap(record => {
       const result = schema.safeParse(record);
@@ -92,7 +97,10 @@ export class ApiReader {
       }
       this.skippedRecords.push({
         recordType,
-        recordId: getRecordId(record, idField),
+        recordId:
+          typeof idSource === 'string'
+            ? getRecordId(record, idSource)
+            : idSource(record),
         invalidFields: result.error.issues.map(issue => issue.path.join('.')),
       });
       return [];

@@ -7,7 +7,6 @@ import axiosRetry, {exponentialDelay} from 'axios-retry';
 import {BookingSourceError} from '../booking-source.error';
 import {getRetryAfterMs} from './retry-after';
 
-export const DEFAULT_REQUEST_TIMEOUT_MS = 10_000;
 const RETRY_COUNT = 2;
 const BACKOFF_FACTOR_MS = 100;
 // A longer wait fails the read instead, and the scheduler observes `retryAfterMs`.
