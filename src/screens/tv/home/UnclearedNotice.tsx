@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Icon} from '../../../components/Icon';
+import {useTvState} from '../../../hooks/tv/TvContext';
+import type {Theme} from '../../../themes/Theme';
+import {useStyles} from '../../../themes/ThemeContext';
+
+/** Says why an app is missing from the grid, and that an earlier account remains (rule 16). */
+export function UnclearedNotice(): ReactElement | null {
+  const {t} = useTranslation('tv');
+  const styles = useStyles(createStyles);
+  const items = useTvState(state => state.unclearedItems);
+  if (items === null) {
+    return null;
+  }
+  const sentences = [
+    items.hasAccounts && t('home.unclearedAccounts'),
+    items.appLabels.length > 0 &&
+      t('home.unclearedApps', {labels: items.appLabels.join(', ')}),
+  ];
+  return (
+    <View style={styles.notice}>
+      <Icon name="alert" size={16} tone="warning" />
+      <AppText
+        size="small"
+        tone="warning"
+        numberOfLines={1}
+        style={styles.text}>
+        {sentences.filter(Boolean).join(' ')}
+      </AppText>
+    </View>
+  );
+}
+
+const createStyles = ({spacing}: Theme) =>
+  StyleSheet.create({
+    notice: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+    text: {flex: 1},
+  });
