@@ -3,7 +3,7 @@
 
     <uses-permission android:name="android.permission.CAMERA" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
-    <!-- Notifee declares it for scheduled notifications, which the app does not use. -->
+    <!-- Libraries declare it for exact scheduling, which the app does not use. -->
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
 
     <!-- A host without a camera types the link code. -->

@@ -13,6 +13,8 @@
 
     <!-- Autolinking adds the phone's libraries to every flavor. -->
     <uses-permission android:name="android.permission.CAMERA" tools:node="remove" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE" tools:node="remove" />
+    <uses-permission android:name="android.permission.GET_TASKS" tools:node="remove" />
     <uses-permission android:name="android.permission.VIBRATE" tools:node="remove" />
 
     <uses-feature android:name="android.hardware.faketouch" android:required="false" />
