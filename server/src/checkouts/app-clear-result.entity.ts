@@ -1,22 +1,18 @@
-import {Column, Entity, JoinColumn, ManyToOne, PrimaryColumn} from 'typeorm';
+import {Column, Entity, ForeignKey, PrimaryColumn} from 'typeorm';
 
 import {RunDevice} from './run-device.entity';
 import type {ClearError, ClearStatus} from './run-results';
 
-@Entity('app_clear_result')
+@Entity()
+@ForeignKey(() => RunDevice, ['runId', 'deviceId'], ['runId', 'deviceId'], {
+  onDelete: 'CASCADE',
+})
 export class AppClearResult {
   @PrimaryColumn('uuid')
   runId!: string;
 
   @PrimaryColumn('uuid')
   deviceId!: string;
-
-  @ManyToOne(() => RunDevice, {onDelete: 'CASCADE'})
-  @JoinColumn([
-    {name: 'run_id', referencedColumnName: 'runId'},
-    {name: 'device_id', referencedColumnName: 'deviceId'},
-  ])
-  runDevice?: RunDevice;
 
   @PrimaryColumn('text')
   packageName!: string;

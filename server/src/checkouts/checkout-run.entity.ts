@@ -1,6 +1,7 @@
 import {
   Column,
   Entity,
+  ForeignKey,
   Index,
   JoinColumn,
   ManyToOne,
@@ -14,7 +15,7 @@ import {
 } from '../reservations/reservation.entity';
 
 /** A run's result is derived from its `RunDevice` rows, so concurrent TVs share no row to update. */
-@Entity('checkout_run')
+@Entity()
 @Index(['propertyId', 'startedAt'])
 @Index(['startedAt', 'id'])
 export class CheckoutRun {
@@ -26,15 +27,12 @@ export class CheckoutRun {
 
   @ManyToOne(() => Property, {onDelete: 'CASCADE'})
   @JoinColumn()
-  property?: Property;
+  property!: Property;
 
   @Index()
   @Column('uuid', {nullable: true})
+  @ForeignKey(() => Reservation, {onDelete: 'SET NULL'})
   reservationId!: string | null;
-
-  @ManyToOne(() => Reservation, {onDelete: 'SET NULL'})
-  @JoinColumn()
-  reservation?: Reservation | null;
 
   @Column('text')
   trigger!: CheckoutTrigger;

@@ -1,6 +1,7 @@
 import {
   Column,
   Entity,
+  ForeignKey,
   Index,
   JoinColumn,
   ManyToOne,
@@ -17,7 +18,7 @@ import type {
 } from './run-results';
 
 /** One TV's part in a run. */
-@Entity('run_device')
+@Entity()
 @Index(['deviceId', 'startedAt'])
 @Index(['deviceId'], {
   where: "result = 'pending' OR clear_request_id IS NOT NULL",
@@ -25,18 +26,15 @@ import type {
 @Index(['startedAt'], {where: "result = 'pending' AND NOT is_silence_alerted"})
 export class RunDevice {
   @PrimaryColumn('uuid')
+  @ForeignKey(() => CheckoutRun, {onDelete: 'CASCADE'})
   runId!: string;
-
-  @ManyToOne(() => CheckoutRun, {onDelete: 'CASCADE'})
-  @JoinColumn()
-  run?: CheckoutRun;
 
   @PrimaryColumn('uuid')
   deviceId!: string;
 
   @ManyToOne(() => Device, {onDelete: 'CASCADE'})
   @JoinColumn()
-  device?: Device;
+  device!: Device;
 
   /** A copy: the TV can later belong to another host, whose label must stay private. */
   @Column('text', {nullable: true})

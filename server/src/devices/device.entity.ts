@@ -1,9 +1,8 @@
 import {
   Column,
   Entity,
+  ForeignKey,
   Index,
-  JoinColumn,
-  ManyToOne,
   PrimaryGeneratedColumn,
 } from 'typeorm';
 
@@ -35,7 +34,7 @@ export interface InstalledApp {
 }
 
 /** No column that a heartbeat writes is indexed, so PostgreSQL can update the row in place. */
-@Entity('device')
+@Entity()
 export class Device {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
@@ -45,11 +44,8 @@ export class Device {
 
   @Index()
   @Column('uuid', {nullable: true})
+  @ForeignKey(() => Property, {onDelete: 'SET NULL'})
   propertyId!: string | null;
-
-  @ManyToOne(() => Property, {onDelete: 'SET NULL'})
-  @JoinColumn()
-  property?: Property | null;
 
   @Column('text')
   model!: string;

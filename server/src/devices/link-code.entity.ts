@@ -1,26 +1,16 @@
-import {
-  Column,
-  Entity,
-  Index,
-  JoinColumn,
-  ManyToOne,
-  PrimaryColumn,
-} from 'typeorm';
+import {Column, Entity, ForeignKey, Index, PrimaryColumn} from 'typeorm';
 
 import {Device} from './device.entity';
 
-@Entity('link_code')
+@Entity()
 export class LinkCode {
   @PrimaryColumn('text')
   code!: string;
 
   @Index()
   @Column('uuid')
+  @ForeignKey(() => Device, {onDelete: 'CASCADE'})
   deviceId!: string;
-
-  @ManyToOne(() => Device, {onDelete: 'CASCADE'})
-  @JoinColumn()
-  device?: Device;
 
   @Column('timestamptz')
   expiresAt!: Date;

@@ -1,11 +1,4 @@
-import {
-  Column,
-  Entity,
-  Index,
-  JoinColumn,
-  ManyToOne,
-  PrimaryColumn,
-} from 'typeorm';
+import {Column, Entity, ForeignKey, Index, PrimaryColumn} from 'typeorm';
 
 import {Reservation} from './reservation.entity';
 
@@ -20,7 +13,7 @@ export type GuestOverrideSource = (typeof GUEST_OVERRIDE_SOURCES)[number];
 export type OverrideSource = GuestOverrideSource | 'hostNow' | 'extension';
 
 /** An append-only log, because an offline TV uploads its entries out of order. */
-@Entity('checkout_override')
+@Entity()
 export class CheckoutOverride {
   @PrimaryColumn('uuid')
   id!: string;
@@ -31,11 +24,8 @@ export class CheckoutOverride {
 
   @Index()
   @Column('uuid')
+  @ForeignKey(() => Reservation, {onDelete: 'CASCADE'})
   reservationId!: string;
-
-  @ManyToOne(() => Reservation, {onDelete: 'CASCADE'})
-  @JoinColumn()
-  reservation?: Reservation;
 
   @Column('uuid', {nullable: true})
   deviceId!: string | null;

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {isDeepStrictEqual} from 'node:util';
 
 import {getEffectiveCheckout, type OverrideEntry} from './effective-checkout';
 import type {Reservation, ReservationStatus} from './reservation.entity';
@@ -27,7 +28,7 @@ type DerivedColumn =
   | 'checkoutTrigger'
   | 'runId'
   | 'isCheckoutProcessed';
-export type Booking = Omit<Reservation, DerivedColumn | 'property'>;
+export type Booking = Omit<Reservation, DerivedColumn>;
 
 type BookingChange = 'cancelled' | 'lengthened' | 'shortened' | 'unchanged';
 
@@ -61,7 +62,9 @@ function getDepartureChange(
 ): BookingChange {
   if (
     stored === undefined ||
-    input.departureAt.getTime() === stored.departureAt.getTime()
+    input.departureAt.getTime() === stored.departureAt.getTime() ||
+    // A new time zone or default checkout time is not a change of the booking.
+    isDeepStrictEqual(input.sourceDeparture, stored.sourceDeparture)
   ) {
     return 'unchanged';
   }
@@ -74,6 +77,9 @@ export function mergeBooking(
   now: Date,
 ): Booking {
   const departureChange = getDepartureChange(input, stored);
+  // Rule 8: a late checkout lasts until the departure itself changes.
+  const lateCheckoutAt =
+    departureChange === 'unchanged' ? stored?.lateCheckoutAt : null;
   const isCancelled = input.status === 'cancelled';
   return {
     id: input.id ?? randomUUID(),
@@ -84,9 +90,10 @@ export function mergeBooking(
     sourceDeparture: input.sourceDeparture,
     arrivalAt: input.arrivalAt,
     departureAt: input.departureAt,
-    // Rule 8: a late checkout lasts until the departure itself changes.
     lateCheckoutAt:
-      departureChange === 'unchanged' ? (stored?.lateCheckoutAt ?? null) : null,
+      lateCheckoutAt && lateCheckoutAt > input.departureAt
+        ? lateCheckoutAt
+        : null,
     endedAt: input.endedAt ?? (isCancelled ? (stored?.endedAt ?? now) : null),
     status:
       STATUS_TRANSITIONS[stored?.status ?? 'confirmed'][
@@ -95,20 +102,6 @@ export function mergeBooking(
     missingSince: input.missingSince ?? null,
     missingSyncCount: input.missingSyncCount ?? 0,
   };
-}
-
-/** Rule 9: the stay had started and ended, and its checkout is in the future again. */
-export function isResuming(
-  stored: Reservation,
-  next: Pick<Reservation, 'arrivalAt' | 'checkoutAt'>,
-  now: Date,
-): boolean {
-  return (
-    stored.startsAt <= stored.checkoutAt &&
-    stored.checkoutAt <= now &&
-    next.arrivalAt <= now &&
-    next.checkoutAt > now
-  );
 }
 
 export function copyCheckout(
@@ -153,4 +146,25 @@ export function deriveReservation(
     ...(movesLater ? newRun : {}),
     startsAt: remainsStarted ? stored.startsAt : earliestStart,
   };
+}
+
+const VISIBLE_COLUMNS = [
+  'guestFirstName',
+  'arrivalAt',
+  'departureAt',
+  'lateCheckoutAt',
+  'endedAt',
+  'status',
+  'checkoutAt',
+  'checkoutTrigger',
+] as const;
+
+/** False when only a sync's bookkeeping changed, which neither the TVs nor the phone show. */
+export function hasVisibleChange(
+  row: Reservation,
+  stored: Reservation | undefined,
+): boolean {
+  return VISIBLE_COLUMNS.some(
+    column => !isDeepStrictEqual(row[column], stored?.[column]),
+  );
 }

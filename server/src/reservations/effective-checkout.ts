@@ -15,14 +15,19 @@ export interface EffectiveCheckout {
   checkoutTrigger: CheckoutTrigger;
 }
 
-/** The booking's own end: the late checkout included, the guest's overrides not. */
-export function getBookedEnd({
+export function getPlannedEnd({
   departureAt,
   lateCheckoutAt,
-  endedAt,
 }: BookedTimes): Date {
-  const plannedEnd = lateCheckoutAt ?? departureAt;
-  return endedAt !== null && endedAt < plannedEnd ? endedAt : plannedEnd;
+  return lateCheckoutAt ?? departureAt;
+}
+
+/** The booking's own end: a late checkout and a cancellation count, the guest's overrides do not. */
+export function getBookedEnd(times: BookedTimes): Date {
+  const plannedEnd = getPlannedEnd(times);
+  return times.endedAt !== null && times.endedAt < plannedEnd
+    ? times.endedAt
+    : plannedEnd;
 }
 
 /** Rule 7. `overrides` is in `requestedAt` order. */

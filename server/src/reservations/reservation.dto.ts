@@ -1,5 +1,11 @@
-import {ApiProperty, ApiSchema} from '@nestjs/swagger';
-
+import {ApiSchema} from '@nestjs/swagger';
+import {
+  BooleanField,
+  EnumField,
+  InstantField,
+  TextField,
+  UuidField,
+} from '../common/fields';
 import {getBookedEnd} from './effective-checkout';
 import {
   type Reservation,
@@ -9,31 +15,28 @@ import {
 
 @ApiSchema({name: 'Reservation'})
 export class ReservationDto {
-  @ApiProperty({format: 'uuid'})
+  @UuidField()
   id!: string;
 
-  @ApiProperty({type: String, nullable: true})
+  @TextField({isNullable: true})
   guestFirstName!: string | null;
 
-  @ApiProperty({format: 'date-time'})
-  arrivalAt!: string;
+  @InstantField()
+  arrivalAt!: Date;
 
-  @ApiProperty({
-    format: 'date-time',
-    description: "The booking's end, late checkout included.",
-  })
-  departureAt!: string;
+  @InstantField({description: "The booking's end, late checkout included."})
+  departureAt!: Date;
 
-  @ApiProperty({format: 'date-time', description: 'The effective checkout.'})
-  checkoutAt!: string;
+  @InstantField({description: 'The effective checkout.'})
+  checkoutAt!: Date;
 
-  @ApiProperty({enum: RESERVATION_STATUSES, enumName: 'ReservationStatus'})
+  @EnumField(RESERVATION_STATUSES, 'ReservationStatus')
   status!: ReservationStatus;
 
-  @ApiProperty()
+  @BooleanField()
   isManual!: boolean;
 
-  @ApiProperty()
+  @BooleanField()
   hasLateCheckout!: boolean;
 }
 
@@ -41,9 +44,9 @@ export function toReservationDto(reservation: Reservation): ReservationDto {
   return {
     id: reservation.id,
     guestFirstName: reservation.guestFirstName,
-    arrivalAt: reservation.arrivalAt.toISOString(),
-    departureAt: getBookedEnd(reservation).toISOString(),
-    checkoutAt: reservation.checkoutAt.toISOString(),
+    arrivalAt: reservation.arrivalAt,
+    departureAt: getBookedEnd(reservation),
+    checkoutAt: reservation.checkoutAt,
     status: reservation.status,
     isManual: reservation.externalId === null,
     hasLateCheckout: reservation.lateCheckoutAt !== null,

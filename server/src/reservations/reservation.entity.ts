@@ -1,11 +1,4 @@
-import {
-  Column,
-  Entity,
-  Index,
-  JoinColumn,
-  ManyToOne,
-  PrimaryColumn,
-} from 'typeorm';
+import {Column, Entity, ForeignKey, Index, PrimaryColumn} from 'typeorm';
 
 import type {SourceTime} from '../booking-sources/booking-source.types';
 import {Property} from '../properties/property.entity';
@@ -21,7 +14,7 @@ export const CHECKOUT_TRIGGERS = ['schedule', 'guest', 'host'] as const;
 export type CheckoutTrigger = (typeof CHECKOUT_TRIGGERS)[number];
 
 /** Times are written only by `ReservationWriter`, which derives the columns from `startsAt` on. */
-@Entity('reservation')
+@Entity()
 @Index(['propertyId', 'externalId'])
 @Index(['propertyId', 'checkoutAt'])
 @Index(['checkoutAt'], {where: 'NOT is_checkout_processed'})
@@ -30,11 +23,8 @@ export class Reservation {
   id!: string;
 
   @Column('uuid')
+  @ForeignKey(() => Property, {onDelete: 'CASCADE'})
   propertyId!: string;
-
-  @ManyToOne(() => Property, {onDelete: 'CASCADE'})
-  @JoinColumn()
-  property?: Property;
 
   /** Null for a manual stay. */
   @Column('text', {nullable: true})
@@ -85,6 +75,7 @@ export class Reservation {
   @Column('text')
   checkoutTrigger!: CheckoutTrigger;
 
+  @Index()
   @Column('uuid')
   runId!: string;
 

@@ -7,6 +7,11 @@ export type StayTimes = Pick<
   'id' | 'arrivalAt' | 'startsAt' | 'checkoutAt'
 >;
 
+/** False for a stay that was cancelled before its arrival, or was first seen after its end. */
+export function hasDuration({startsAt, checkoutAt}: StayTimes): boolean {
+  return startsAt <= checkoutAt;
+}
+
 export function compareStays(first: StayTimes, second: StayTimes): number {
   return (
     first.startsAt.getTime() - second.startsAt.getTime() ||
@@ -21,9 +26,7 @@ export function compareStays(first: StayTimes, second: StayTimes): number {
  */
 export function buildTimeline<Stay extends StayTimes>(stays: Stay[]): Stay[] {
   const timeline: Stay[] = [];
-  for (const stay of stays
-    .filter(({startsAt, checkoutAt}) => startsAt <= checkoutAt)
-    .sort(compareStays)) {
+  for (const stay of stays.filter(hasDuration).sort(compareStays)) {
     const previous = timeline.at(-1);
     if (previous === undefined || previous.checkoutAt <= stay.arrivalAt) {
       timeline.push(stay);

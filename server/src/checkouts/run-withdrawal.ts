@@ -1,0 +1,44 @@
+import {
+  Any,
+  type EntityManager,
+  type FindOptionsWhere,
+  IsNull,
+  Not,
+} from 'typeorm';
+import {RunDevice} from './run-device.entity';
+
+/** A run must not wait for a result that no TV will send. A result that still arrives is stored. */
+async function withdrawParts(
+  manager: EntityManager,
+  where: FindOptionsWhere<RunDevice>,
+  now: Date,
+): Promise<void> {
+  await manager.update(
+    RunDevice,
+    {...where, result: 'pending'},
+    {result: 'skipped', finishedAt: now},
+  );
+  await manager.update(
+    RunDevice,
+    {...where, clearRequestId: Not(IsNull())},
+    {clearRequestId: null},
+  );
+}
+
+/** For TVs that were unlinked, moved to another property or taken out of guest mode. */
+export function withdrawDevices(
+  manager: EntityManager,
+  deviceIds: string[],
+  now: Date,
+): Promise<void> {
+  return withdrawParts(manager, {deviceId: Any(deviceIds)}, now);
+}
+
+/** For runs whose stay resumed (rule 9). */
+export function withdrawSupersededRuns(
+  manager: EntityManager,
+  runIds: string[],
+  now: Date,
+): Promise<void> {
+  return withdrawParts(manager, {runId: Any(runIds)}, now);
+}

@@ -1,0 +1,36 @@
+import {randomUUID} from 'node:crypto';
+import type {PropertyStays} from '../reservations/stay-timeline';
+import type {Device} from './device.entity';
+import type {ClearingDto} from './device-link.dto';
+
+// Rule 15: what linking a TV, or enabling its guest mode, does with its present sign-ins.
+
+type Activation = Pick<
+  Device,
+  'guestMode' | 'guestModeChangedAt' | 'activationId' | 'activationStayId'
+>;
+
+export function createActivation(
+  {currentStay}: PropertyStays,
+  now: Date,
+): Activation {
+  return {
+    guestMode: true,
+    guestModeChangedAt: now,
+    activationId: randomUUID(),
+    activationStayId: currentStay?.id ?? null,
+  };
+}
+
+export function getClearing(
+  {activeStayId}: Device,
+  {currentStay, upcomingStays}: PropertyStays,
+): ClearingDto {
+  if (activeStayId !== null && activeStayId !== currentStay?.id) {
+    return {when: 'now', at: null};
+  }
+  if (currentStay !== null) {
+    return {when: 'atCheckout', at: currentStay.checkoutAt};
+  }
+  return {when: 'beforeNextStay', at: upcomingStays.at(0)?.arrivalAt ?? null};
+}
