@@ -8,12 +8,20 @@ import {
 import {createTvRuntime} from './src/services/tv/createTvRuntime';
 import {TvApp} from './src/TvApp';
 
+const dependencies = createTvDependencies();
+
 // The runtime belongs to the process, so checkouts also run without an activity.
-const runtime = createTvRuntime(createTvDependencies());
+const runtime = createTvRuntime(dependencies);
 void runtime.start();
 
 function TvRoot() {
-  return <TvApp runtime={runtime} input={tvInputDependencies} />;
+  return (
+    <TvApp
+      runtime={runtime}
+      input={tvInputDependencies}
+      crashReporter={dependencies.crashReporter}
+    />
+  );
 }
 
 // KeepAliveTask.kt starts this task. Timers run behind other apps while it is pending.
