@@ -172,6 +172,9 @@ export class InitialSchema1799582400000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE INDEX "IDX_e559b975cc85a84beaca33ab9c" ON "reservation" ("run_id")
+        `);
+    await queryRunner.query(`
             CREATE INDEX "IDX_4fb7dc3b8c6b7353cf0da763c1" ON "reservation" ("checkout_at")
             WHERE NOT is_checkout_processed
         `);
@@ -345,11 +348,11 @@ export class InitialSchema1799582400000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "run_device"
-            ADD CONSTRAINT "FK_7ed74fc14e7e66e30188e718841" FOREIGN KEY ("run_id") REFERENCES "checkout_run"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+            ADD CONSTRAINT "FK_293c26bb43b7b7972d42c2a34af" FOREIGN KEY ("device_id") REFERENCES "device"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "run_device"
-            ADD CONSTRAINT "FK_293c26bb43b7b7972d42c2a34af" FOREIGN KEY ("device_id") REFERENCES "device"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+            ADD CONSTRAINT "FK_7ed74fc14e7e66e30188e718841" FOREIGN KEY ("run_id") REFERENCES "checkout_run"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "app_clear_result"
@@ -390,10 +393,10 @@ export class InitialSchema1799582400000 implements MigrationInterface {
             ALTER TABLE "app_clear_result" DROP CONSTRAINT "FK_43dcba4481cc5c4b6e14799bab2"
         `);
     await queryRunner.query(`
-            ALTER TABLE "run_device" DROP CONSTRAINT "FK_293c26bb43b7b7972d42c2a34af"
+            ALTER TABLE "run_device" DROP CONSTRAINT "FK_7ed74fc14e7e66e30188e718841"
         `);
     await queryRunner.query(`
-            ALTER TABLE "run_device" DROP CONSTRAINT "FK_7ed74fc14e7e66e30188e718841"
+            ALTER TABLE "run_device" DROP CONSTRAINT "FK_293c26bb43b7b7972d42c2a34af"
         `);
     await queryRunner.query(`
             ALTER TABLE "checkout_run" DROP CONSTRAINT "FK_8e73d3e0c5acef8cf20c54197d2"
@@ -484,6 +487,9 @@ export class InitialSchema1799582400000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_4fb7dc3b8c6b7353cf0da763c1"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_e559b975cc85a84beaca33ab9c"
         `);
     await queryRunner.query(`
             DROP TABLE "reservation"
