@@ -7,7 +7,7 @@ import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {CONTROL_HEIGHT_DP, TOUCH_TARGET_DP} from './metrics';
 
-type ButtonVariant = 'primary' | 'secondary' | 'text' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'selected' | 'text' | 'danger';
 
 export interface ButtonProps {
   label: string;
@@ -67,6 +67,7 @@ function getLabelColor(variant: ButtonVariant, colors: ThemeColors): string {
   return {
     primary: colors.text.onAccent,
     secondary: colors.text.primary,
+    selected: colors.tones.accent.text,
     text: colors.tones.accent.text,
     danger: colors.tones.error.text,
   }[variant];
@@ -79,6 +80,11 @@ const createStyles = ({colors, spacing, radii}: Theme) =>
     secondary: {
       backgroundColor: colors.surface.raised,
       borderColor: colors.ui.border,
+      borderWidth: 1,
+    },
+    selected: {
+      backgroundColor: colors.tones.accent.fill,
+      borderColor: colors.tones.accent.text,
       borderWidth: 1,
     },
     text: {},

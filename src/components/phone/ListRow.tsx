@@ -18,6 +18,8 @@ export interface Status {
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Sets the title in regular weight, for a row of minor interest. */
+  isPlain?: boolean;
   icon?: IconName;
   /** Colors the icon and the title. */
   tone?: Tone;
@@ -37,6 +39,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  isPlain = false,
   icon,
   tone,
   leading,
@@ -55,7 +58,10 @@ export function ListRow({
       {leading ?? (icon && <IconBadge name={icon} tone={tone ?? 'neutral'} />)}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <AppText weight="semiBold" tone={tone} style={styles.title}>
+          <AppText
+            weight={isPlain ? 'regular' : 'semiBold'}
+            tone={tone}
+            style={styles.title}>
             {title}
           </AppText>
           {status && <StatusChip {...status} />}

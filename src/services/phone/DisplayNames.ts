@@ -6,6 +6,13 @@ export function getPropertyTitle(property: {
   return joinDetails([property.groupName, property.name]);
 }
 
+export function getRunTitle(run: {
+  propertyName: string;
+  groupName: string | null;
+}): string {
+  return getPropertyTitle({name: run.propertyName, groupName: run.groupName});
+}
+
 export function getDeviceName(device: {
   roomLabel: string | null;
   model: string;

@@ -1,0 +1,28 @@
+import type {TFunction} from 'i18next';
+import type {Device} from '../../api/generated';
+import type {PropertyTime} from '../../hooks/phone/usePropertyTime';
+
+export function describeConnection(
+  device: Device,
+  time: PropertyTime,
+  t: TFunction<'host'>,
+): string {
+  if (device.isOnline) {
+    return t('device.online');
+  }
+  return device.lastSeenAt
+    ? t('device.lastSeenAge', {age: time.formatAge(device.lastSeenAt)})
+    : t('device.neverSeen');
+}
+
+export function describeLastRun(
+  {lastRun}: Device,
+  time: PropertyTime,
+  t: TFunction<'host'>,
+): string {
+  return lastRun
+    ? t(`device.lastRun.${lastRun.result}`, {
+        time: time.formatInstant(lastRun.at),
+      })
+    : t('device.noRun');
+}

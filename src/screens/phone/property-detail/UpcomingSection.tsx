@@ -1,0 +1,68 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {ListRow} from '../../../components/phone/ListRow';
+import {Section} from '../../../components/phone/Section';
+import type {PropertyTime} from '../../../hooks/phone/usePropertyTime';
+import type {PhoneNavigation} from '../../../navigation/PhoneRoutes';
+import {joinDetails} from '../../../services/phone/DisplayNames';
+import {toLocalDateTime} from '../../../utils/timeFormat';
+import type {PropertySectionProps} from './PropertySectionProps';
+
+export function UpcomingSection({
+  property,
+  time,
+}: PropertySectionProps): ReactElement {
+  const {t} = useTranslation('host');
+  const navigation = useNavigation<PhoneNavigation>();
+  const openManualStay = (reservationId?: string): void =>
+    navigation.navigate('ManualStay', {propertyId: property.id, reservationId});
+
+  return (
+    <Section title={t('property.upcoming')}>
+      {property.upcomingStays.map(stay => (
+        <ListRow
+          key={stay.id}
+          leading={<CalendarDay instant={stay.arrivalAt} time={time} />}
+          title={stay.guestFirstName ?? t('stay.guest')}
+          subtitle={joinDetails([
+            `${time.formatInstant(stay.arrivalAt)} – ${time.formatInstant(stay.checkoutAt)}`,
+            stay.isManual && t('stay.manual'),
+          ])}
+          onPress={stay.isManual ? () => openManualStay(stay.id) : undefined}
+        />
+      ))}
+      <ListRow
+        icon="plus"
+        tone="accent"
+        title={t('property.addStay')}
+        subtitle={t('property.addStayHint')}
+        onPress={() => openManualStay()}
+      />
+    </Section>
+  );
+}
+
+function CalendarDay({
+  instant,
+  time,
+}: {
+  instant: string;
+  time: PropertyTime;
+}): ReactElement {
+  const day = toLocalDateTime(Date.parse(instant), time.format);
+  return (
+    <View style={styles.day}>
+      <AppText size="caption" tone="neutral">
+        {day.toLocaleString({month: 'short'})}
+      </AppText>
+      <AppText size="subtitle" weight="bold">
+        {day.day}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({day: {alignItems: 'center', minWidth: 40}});
