@@ -40,8 +40,6 @@ export interface SourceStay extends KnownStay {
   status: SourceStayStatus;
   /** UTC instant of the front-desk check-in, if the provider records one. */
   checkedInAt: string | null;
-  /** UTC instant of the cancellation or checkout, if the provider records one. */
-  endedAt: string | null;
 }
 
 /** A malformed record. It holds no field values, so it is safe to log. */

@@ -101,6 +101,5 @@ export function createStay(
     departure,
     status,
     checkedInAt: null,
-    endedAt: null,
   };
 }

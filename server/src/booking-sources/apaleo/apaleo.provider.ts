@@ -57,8 +57,8 @@ function listRecords(
 ): Promise<unknown[]> {
   // An empty page is a 204 without a body.
   const pageSchema = z
-    .looseObject({count: z.number().nullish()})
-    .transform(body => ({count: body.count, items: body[listName]}))
+    .looseObject({})
+    .transform((body): unknown => ({count: body.count, items: body[listName]}))
     .pipe(z.object({count: z.number().nullish(), items: z.array(z.unknown())}))
     .optional();
   return reader.readPages(async ({pageNumber, previousItems}) => {

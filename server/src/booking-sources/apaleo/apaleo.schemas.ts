@@ -47,9 +47,6 @@ const reservationFieldsSchema = z.object({
   arrival: instantSchema,
   departure: instantSchema,
   checkInTime: instantSchema.nullish(),
-  checkOutTime: instantSchema.nullish(),
-  cancellationTime: instantSchema.nullish(),
-  noShowTime: instantSchema.nullish(),
   primaryGuest: z.object({firstName: optionalTextSchema}).nullish(),
   unit: referenceSchema.nullish(),
   assignedUnits: z
@@ -71,17 +68,9 @@ export const reservationSchema = reservationFieldsSchema.transform(
     id: reservation.id,
     status: reservation.status,
     guestFirstName: reservation.primaryGuest?.firstName,
-    endedAt: getEndedAt(reservation),
     segments: mapSegments(reservation),
   }),
 );
-
-function getEndedAt(reservation: Reservation): string | null | undefined {
-  if (reservation.status === 'cancelled') {
-    return reservation.cancellationTime ?? reservation.noShowTime;
-  }
-  return reservation.status === 'checkedOut' ? reservation.checkOutTime : null;
-}
 
 /** A range can follow the hotel's default times, so the reservation's own times win at both ends. */
 function mapSegments(reservation: Reservation): Segment[] {

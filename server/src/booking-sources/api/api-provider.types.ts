@@ -35,7 +35,6 @@ export interface Booking {
   id: string;
   status: BookingStatus;
   guestFirstName?: string | null;
-  endedAt?: string | null;
   /** Empty while no unit is assigned. */
   segments: Segment[];
 }

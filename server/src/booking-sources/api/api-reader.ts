@@ -75,10 +75,11 @@ export class ApiReader {
     return this.parseRecords('property', records, schema, idField);
   }
 
+  /** `idSource` must give a rejected record the id that `schema` gives its booking. */
   parseBookings(
     records: unknown[],
     schema: z.ZodType<Booking>,
-    idField = 'id',
+    idSource: IdSource = 'id',
   ): Booking[] {
     const orderedSchema = schema.refine(hasOrderedTimes, {path: ['departure']});
     return this.parseRecords('stay', records, orderedSchema, idSource);
@@ -119,9 +120,8 @@ export class ApiReader {
 }
 
 export function getRecordId(record: unknown, idField: string): string | null {
-  return (
-    z.object({[idField]: idSchema}).safeParse(record).data?.[idField] ?? null
-  );
+  const value = recordSchema.safeParse(record).data?.[idField];
+  return idSchema.safeParse(value).data ?? null;
 }
 
 function hasOrderedTimes({segments}: Booking): boolean {

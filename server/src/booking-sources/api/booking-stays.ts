@@ -84,7 +84,6 @@ function createPeriodStay(
     arrival: period.arrival,
     departure: period.departure,
     checkedInAt: period.checkedInAt ?? null,
-    endedAt: booking.endedAt ?? null,
   };
   if (status === 'inHouse') {
     const arrival = getObservedArrival(

@@ -102,7 +102,12 @@ function resolveZonedTime(
   if (!definition) {
     return null;
   }
-  const time = ICAL.Time.fromDateTimeString(text);
-  time.zone = new ICAL.Timezone(definition);
-  return time.toJSDate().toISOString();
+  try {
+    const time = ICAL.Time.fromDateTimeString(text);
+    time.zone = new ICAL.Timezone(definition);
+    return time.toJSDate().toISOString();
+  } catch {
+    // ical.js decodes a definition's rules only here.
+    return null;
+  }
 }

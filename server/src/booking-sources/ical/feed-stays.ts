@@ -4,6 +4,7 @@ import type {
   ReadContext,
   SkippedRecord,
   SourceStay,
+  SourceTime,
 } from '../booking-source.types';
 import {
   createStay,
@@ -22,7 +23,14 @@ const LABELING_PRODUCER = /airbnb|homeaway|vrbo/i;
 const BOOKING_COM_PRODUCER = /\bbooking\.com/i;
 const BOOKING_COM_SUMMARY = 'CLOSED - Not available';
 
-type EventResult = SourceStay | SkippedRecord | null;
+interface FeedEvent {
+  uid: string | null;
+  status: string;
+  summary: string;
+  isRecurring: boolean;
+  arrival: SourceTime | null;
+  departure: SourceTime | null;
+}
 
 export function getFeedStays(
   feed: Feed,
@@ -35,17 +43,18 @@ export function getFeedStays(
   const knownStaysById = new Map(
     knownStays.map(stay => [stay.externalId, stay]),
   );
-  const isRelevant = (stay: SourceStay): boolean =>
-    getOrderingMs(stay.departure) >= windowStartMs ||
-    knownStaysById.has(stay.externalId);
+  const isHistory = ({uid, departure, isRecurring}: FeedEvent): boolean =>
+    departure !== null &&
+    getOrderingMs(departure) < windowStartMs &&
+    !isRecurring &&
+    !knownStaysById.has(uid ?? '');
 
   const results = feed.events
-    .map(event => readEvent(event, feed))
-    .filter(result => !!result);
+    .map(component => readEvent(component, feed.timeZones))
+    .filter(event => !isHistory(event))
+    .flatMap(event => mapEvent(event, feed.productId) ?? []);
   const skippedRecords = results.filter(result => 'recordType' in result);
-  const eventStays = results
-    .filter(result => 'externalId' in result)
-    .filter(isRelevant);
+  const eventStays = results.filter(result => 'externalId' in result);
   const unreadStays = skippedRecords.flatMap(({recordId}) => {
     const knownStay = knownStaysById.get(recordId ?? '');
     return knownStay ? [createStay(knownStay, 'unknown')] : [];
@@ -55,7 +64,7 @@ export function getFeedStays(
   for (const stay of [...eventStays.sort(compareDuplicates), ...unreadStays]) {
     if (!staysById.has(stay.externalId)) {
       staysById.set(stay.externalId, stay);
-    } else if (stay.status !== 'unknown') {
+    } else if (stay.status === 'confirmed') {
       skippedRecords.push(createSkippedRecord(stay.externalId, 'UID'));
     }
   }
@@ -80,51 +89,50 @@ function compareDuplicates(first: SourceStay, second: SourceStay): number {
   );
 }
 
-function readEvent(event: ICAL.Component | null, feed: Feed): EventResult {
-  const uid = idSchema.safeParse(getText(event, 'uid')).data ?? null;
-  if (!event) {
-    return createSkippedRecord(uid, 'VEVENT');
-  }
-  try {
-    return mapEvent(event, uid, feed);
-  } catch {
-    // ical.js decodes values lazily, so a malformed time zone rule throws only here.
-    return createSkippedRecord(uid, 'VEVENT');
-  }
+function readEvent(
+  component: ICAL.Component | null,
+  timeZones: ICAL.Component[],
+): FeedEvent {
+  return {
+    uid: idSchema.safeParse(getText(component, 'uid')).data ?? null,
+    status: getText(component, 'status').toUpperCase() || 'CONFIRMED',
+    summary: getText(component, 'summary'),
+    isRecurring: component?.hasProperty('rrule') ?? false,
+    ...(component
+      ? getEventTimes(component, timeZones)
+      : {arrival: null, departure: null}),
+  };
 }
 
+/** Returns null for a block or a tentative booking. */
 function mapEvent(
-  event: ICAL.Component,
-  uid: string | null,
-  feed: Feed,
-): EventResult {
-  const status = getText(event, 'status').toUpperCase() || 'CONFIRMED';
-  const {kind, guestFirstName} = parseEventSummary(getText(event, 'summary'));
-  if (
-    status === 'TENTATIVE' ||
-    (kind === 'notStay' && status !== 'CANCELLED')
-  ) {
+  event: FeedEvent,
+  productId: string,
+): SourceStay | SkippedRecord | null {
+  const {uid, status, arrival, departure} = event;
+  const {kind, guestFirstName} = parseEventSummary(event.summary);
+  const isCancelled = status === 'CANCELLED';
+  if (status === 'TENTATIVE' || (kind === 'notStay' && !isCancelled)) {
     return null;
   }
-  if (status !== 'CONFIRMED' && status !== 'CANCELLED') {
-    return createSkippedRecord(uid, 'STATUS');
-  }
-  if (
-    status === 'CONFIRMED' &&
-    kind === 'unrecognized' &&
-    LABELING_PRODUCER.test(feed.productId)
-  ) {
-    return createSkippedRecord(uid, 'SUMMARY');
-  }
-  if (event.hasProperty('rrule')) {
-    return createSkippedRecord(uid, 'RRULE');
-  }
-  const {arrival, departure} = getEventTimes(event, feed.timeZones);
   if (!arrival) {
     return createSkippedRecord(uid, 'DTSTART');
   }
   if (!departure || getOrderingMs(departure) < getOrderingMs(arrival)) {
     return createSkippedRecord(uid, 'DTEND');
+  }
+  if (event.isRecurring) {
+    return createSkippedRecord(uid, 'RRULE');
+  }
+  if (status !== 'CONFIRMED' && !isCancelled) {
+    return createSkippedRecord(uid, 'STATUS');
+  }
+  if (
+    kind === 'unrecognized' &&
+    !isCancelled &&
+    LABELING_PRODUCER.test(productId)
+  ) {
+    return createSkippedRecord(uid, 'SUMMARY');
   }
   const externalId = uid ?? `arrival:${getOrderingMs(arrival)}`;
   return createStay(
@@ -135,13 +143,13 @@ function mapEvent(
       arrival,
       departure,
     },
-    status === 'CANCELLED' ? 'cancelled' : 'confirmed',
+    isCancelled ? 'cancelled' : 'confirmed',
   );
 }
 
 // The raw jCal value is read because decoding a value of an unexpected type can throw.
-function getText(event: ICAL.Component | null, name: string): string {
-  const value: unknown = event?.getFirstProperty(name)?.jCal[3];
+function getText(component: ICAL.Component | null, name: string): string {
+  const value: unknown = component?.getFirstProperty(name)?.jCal[3];
   return typeof value === 'string' ? value.trim() : '';
 }
 
