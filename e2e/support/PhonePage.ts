@@ -1,0 +1,68 @@
+import type {Page} from '@playwright/test';
+import {toAppUrl} from '../../dev/toAppUrl';
+
+/** The phone of the preview, driven by taps. */
+export class PhonePage {
+  constructor(readonly page: Page) {}
+
+  getText(text: string | RegExp) {
+    return this.page
+      .getByText(text, {exact: true})
+      .filter({visible: true})
+      .last();
+  }
+
+  /** The topmost button of that name. */
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', {name, exact: true}).last();
+  }
+
+  async tap(name: string | RegExp) {
+    await this.getButton(name).click();
+  }
+
+  async openTab(name: string) {
+    await this.page.getByRole('tab', {name}).click();
+  }
+
+  async fill(label: string | RegExp, text: string) {
+    await this.page.getByRole('textbox', {name: label}).last().fill(text);
+  }
+
+  /** Opens a select field and picks one of its options. */
+  async choose(fieldName: RegExp, optionName: string | RegExp) {
+    await this.tap(fieldName);
+    await this.page.getByRole('radio', {name: optionName}).click();
+  }
+
+  /** Opens a date or time field and enters `YYYY-MM-DD` or `HH:mm`. */
+  async pickDateTime(fieldName: string | RegExp, value: string) {
+    await this.tap(fieldName);
+    await this.fill('Picker value', value);
+    await this.tap('Confirm picker');
+  }
+
+  /** Opens a link of the server, as the mail app or the system camera does. */
+  async openWebLink(url: string) {
+    await this.page.evaluate(
+      appUrl => window.phoneControls!.openUrl(appUrl),
+      toAppUrl(url),
+    );
+  }
+
+  /** Holds a QR code in front of the app's own scanner. */
+  async scanQrCode(text: string) {
+    await this.page.getByTestId('camera').waitFor();
+    await this.page.evaluate(
+      value => window.phoneControls!.scanner.scanText(value),
+      text,
+    );
+  }
+
+  async setConnected(isConnected: boolean) {
+    await this.page.evaluate(
+      value => window.phoneControls!.setConnected(value),
+      isConnected,
+    );
+  }
+}
