@@ -32,14 +32,20 @@ export async function dropDatabase(name: string): Promise<void> {
   );
 }
 
-/** Replaces the database `name` with an empty, migrated one, and returns its URL. */
-export async function recreateDatabase(name: string): Promise<string> {
+/** Replaces the database `name` with one that has no tables, and returns its URL. */
+export async function recreateEmptyDatabase(name: string): Promise<string> {
   await dropDatabase(name);
   await executeAdminStatement(
     `CREATE DATABASE ${escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
   );
   const url = new URL(ADMIN_DATABASE_URL);
   url.pathname = name;
-  await migrateDatabase(url.href);
   return url.href;
+}
+
+/** Replaces the database `name` with a migrated one, and returns its URL. */
+export async function recreateDatabase(name: string): Promise<string> {
+  const databaseUrl = await recreateEmptyDatabase(name);
+  await migrateDatabase(databaseUrl);
+  return databaseUrl;
 }

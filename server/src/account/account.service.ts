@@ -30,6 +30,10 @@ export class AccountService {
     const {email} = await this.getAccount(hostId);
     await this.dataSource.transaction(async manager => {
       // The locks, taken in the order that a sync uses, keep a sync or a link from adding rows meanwhile.
+      await manager.findOne(Host, {
+        where: {id: hostId},
+        lock: {mode: 'for_no_key_update'},
+      });
       const lockedRows = {
         select: {id: true},
         where: {hostId},

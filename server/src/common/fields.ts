@@ -15,7 +15,6 @@ import {
   IsUUID,
   Matches,
   Max,
-  MaxLength,
   Min,
   MinLength,
   ValidateBy,
@@ -96,6 +95,20 @@ function transformString(
   );
 }
 
+/** Counts UTF-16 code units, as the apps' text inputs do; class-validator's MaxLength counts fewer. */
+function limitLength(maxLength: number, each?: boolean): PropertyDecorator {
+  return ValidateBy(
+    {
+      name: 'maxLength',
+      validator: {
+        validate: value =>
+          typeof value === 'string' && value.length <= maxLength,
+      },
+    },
+    {each, message: `$property must have at most ${maxLength} characters`},
+  );
+}
+
 export function TextField(options: TextFieldOptions = {}): PropertyDecorator {
   const {minLength, maxLength, pattern, isArray: each} = options;
   return createField(
@@ -112,7 +125,7 @@ export function TextField(options: TextFieldOptions = {}): PropertyDecorator {
       }),
       IsString({each}),
       minLength !== undefined && MinLength(minLength, {each}),
-      maxLength !== undefined && MaxLength(maxLength, {each}),
+      maxLength !== undefined && limitLength(maxLength, each),
       pattern !== undefined && Matches(pattern, {each}),
     ],
   );
@@ -191,7 +204,7 @@ export function EnumField(
   enumName: string,
   options: FieldOptions = {},
 ): PropertyDecorator {
-  return createField(options, {type: String, enum: [...values], enumName}, [
+  return createField(options, {enum: [...values], enumName}, [
     IsString({each: options.isArray}),
     IsIn(values, {each: options.isArray}),
   ]);

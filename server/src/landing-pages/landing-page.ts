@@ -49,7 +49,7 @@ export const renderLandingPage = compile<LandingPage>(`<!doctype html>
 <body>
 <main>
 <header>
-<svg width="40" height="40" viewBox="0 0 40 40" fill="none" aria-hidden="true"><rect width="40" height="40" rx="12" fill="#2f74cc"/><g stroke="#fff" stroke-width="2.2" stroke-linecap="round" stroke-linejoin="round"><rect x="9" y="11" width="22" height="15" rx="3"/><path d="M16 30h8M16 18.5l3 3 5.5-5.5"/></g></svg>
+<svg width="40" height="40" viewBox="0 0 64 64" aria-hidden="true"><linearGradient id="logo" x2="1" y2="1"><stop stop-color="#4a90e2"/><stop offset="1" stop-color="#7b68ee"/></linearGradient><rect width="64" height="64" rx="18" fill="url(#logo)"/><path d="M31 15.03A17 17 0 1 0 46.6 40.7A17 17 0 0 1 31 15.03Z" fill="#fff"/></svg>
 Afterstay
 </header>
 <section>

@@ -17,6 +17,18 @@ export class RateLimitService {
 
   /** Counts one attempt for `key`, and throws 429 when it exceeds `rule`. */
   async consumeAttempt(rule: RateLimitRule, key: string): Promise<void> {
+    const remainingMs = await this.countAttempt(rule, key);
+    if (remainingMs !== null) {
+      throw new ApiException(
+        HttpStatus.TOO_MANY_REQUESTS,
+        'rateLimited',
+        `Too many attempts; retry in ${Math.ceil(remainingMs / 1000)} s`,
+      );
+    }
+  }
+
+  /** Returns null when the attempt is within `rule`, else the milliseconds until the window ends. */
+  async countAttempt(rule: RateLimitRule, key: string): Promise<number | null> {
     const limiter = new RateLimiterPostgres({
       storeClient: this.dataSource,
       storeType: 'typeorm',
@@ -30,14 +42,10 @@ export class RateLimitService {
     try {
       // The hash keeps e-mail and IP addresses out of the table, and bounds the key's length.
       await limiter.consume(hashToken(key));
+      return null;
     } catch (rejection) {
       if (rejection instanceof RateLimiterRes) {
-        const remainingSeconds = Math.ceil(rejection.msBeforeNext / 1000);
-        throw new ApiException(
-          HttpStatus.TOO_MANY_REQUESTS,
-          'rateLimited',
-          `Too many attempts; retry in ${remainingSeconds} s`,
-        );
+        return rejection.msBeforeNext;
       }
       throw rejection;
     }
