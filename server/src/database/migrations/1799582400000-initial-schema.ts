@@ -102,6 +102,22 @@ export class InitialSchema1799582400000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE TABLE "session" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "host_id" uuid NOT NULL,
+                "token_hash" text NOT NULL,
+                "expires_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "UQ_a83507eb0338ac037780e02f2b9" UNIQUE ("token_hash"),
+                CONSTRAINT "PK_f55da76ac1c3ac420f444d2ff11" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_6ca92e2ba2f0754bcebefb1e07" ON "session" ("host_id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_2223e981900a413ce4ce6386f9" ON "session" ("expires_at")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "device" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "token_hash" text NOT NULL,
@@ -232,22 +248,6 @@ export class InitialSchema1799582400000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE TABLE "session" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "host_id" uuid NOT NULL,
-                "token_hash" text NOT NULL,
-                "expires_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                CONSTRAINT "UQ_a83507eb0338ac037780e02f2b9" UNIQUE ("token_hash"),
-                CONSTRAINT "PK_f55da76ac1c3ac420f444d2ff11" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_6ca92e2ba2f0754bcebefb1e07" ON "session" ("host_id")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_2223e981900a413ce4ce6386f9" ON "session" ("expires_at")
-        `);
-    await queryRunner.query(`
             CREATE TABLE "link_code" (
                 "code" text NOT NULL,
                 "device_id" uuid NOT NULL,
@@ -325,6 +325,10 @@ export class InitialSchema1799582400000 implements MigrationInterface {
             ADD CONSTRAINT "FK_b7a197417e3f74b8167f1e0a193" FOREIGN KEY ("host_id") REFERENCES "host"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "session"
+            ADD CONSTRAINT "FK_6ca92e2ba2f0754bcebefb1e07a" FOREIGN KEY ("host_id") REFERENCES "host"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "device"
             ADD CONSTRAINT "FK_b146b5eec3ed41324be0f20a3ad" FOREIGN KEY ("property_id") REFERENCES "property"("id") ON DELETE
             SET NULL ON UPDATE NO ACTION
@@ -353,10 +357,6 @@ export class InitialSchema1799582400000 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "app_clear_result"
             ADD CONSTRAINT "FK_43dcba4481cc5c4b6e14799bab2" FOREIGN KEY ("run_id", "device_id") REFERENCES "run_device"("run_id", "device_id") ON DELETE CASCADE ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "session"
-            ADD CONSTRAINT "FK_6ca92e2ba2f0754bcebefb1e07a" FOREIGN KEY ("host_id") REFERENCES "host"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "link_code"
@@ -390,9 +390,6 @@ export class InitialSchema1799582400000 implements MigrationInterface {
             ALTER TABLE "link_code" DROP CONSTRAINT "FK_e3b0acbd3bd6bd760cb8e0af3a2"
         `);
     await queryRunner.query(`
-            ALTER TABLE "session" DROP CONSTRAINT "FK_6ca92e2ba2f0754bcebefb1e07a"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "app_clear_result" DROP CONSTRAINT "FK_43dcba4481cc5c4b6e14799bab2"
         `);
     await queryRunner.query(`
@@ -412,6 +409,9 @@ export class InitialSchema1799582400000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "device" DROP CONSTRAINT "FK_b146b5eec3ed41324be0f20a3ad"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "session" DROP CONSTRAINT "FK_6ca92e2ba2f0754bcebefb1e07a"
         `);
     await queryRunner.query(`
             ALTER TABLE "alert" DROP CONSTRAINT "FK_b7a197417e3f74b8167f1e0a193"
@@ -451,15 +451,6 @@ export class InitialSchema1799582400000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "link_code"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_2223e981900a413ce4ce6386f9"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_6ca92e2ba2f0754bcebefb1e07"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "session"
         `);
     await queryRunner.query(`
             DROP TABLE "app_clear_result"
@@ -508,6 +499,15 @@ export class InitialSchema1799582400000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "device"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_2223e981900a413ce4ce6386f9"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_6ca92e2ba2f0754bcebefb1e07"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "session"
         `);
     await queryRunner.query(`
             DROP TABLE "magic_link_token"
