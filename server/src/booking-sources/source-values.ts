@@ -7,6 +7,8 @@ import type {
   SourceTime,
 } from './booking-source.types';
 
+export const DAY_MS = 24 * 60 * 60_000;
+
 const MAX_ID_LENGTH = 255;
 const MAX_TEXT_LENGTH = 200;
 const TIME_FORMATS = ['H:mm', 'H:mm:ss', 'h:mm a', 'h:mma', 'h a', 'ha'];
@@ -85,6 +87,15 @@ export function getDateWindow(now: Date): DateWindow {
 /** Orders the times of one source. A local date counts as its UTC midnight. */
 export function getOrderingMs(time: SourceTime): number {
   return Date.parse('instant' in time ? time.instant : time.date);
+}
+
+export function isChronological(
+  arrival: SourceTime,
+  departure: SourceTime,
+): boolean {
+  // A departure date includes every instant of that day.
+  const toleranceMs = 'instant' in arrival && 'date' in departure ? DAY_MS : 0;
+  return getOrderingMs(arrival) <= getOrderingMs(departure) + toleranceMs;
 }
 
 export function createStay(

@@ -2,7 +2,7 @@ import type {AxiosResponse} from 'axios';
 import {z} from 'zod';
 import {BookingSourceError} from '../booking-source.error';
 import type {SkippedRecord} from '../booking-source.types';
-import {getOrderingMs, idSchema} from '../source-values';
+import {idSchema, isChronological} from '../source-values';
 import type {Booking} from './api-provider.types';
 import type {SendRequest} from './oauth-session';
 import {parseResponse} from './parse-response';
@@ -110,12 +110,11 @@ export class ApiReader {
 
   private sendGet(path: string, query: Query): Promise<AxiosResponse<string>> {
     this.requestCount++;
-    // `indexes: null` repeats the name of an array parameter without brackets.
-    return this.sendRequest({
-      url: path,
-      params: query,
-      paramsSerializer: {indexes: null},
-    });
+    const params = new URLSearchParams();
+    for (const [name, value] of Object.entries(query)) {
+      [value ?? []].flat().forEach(item => params.append(name, String(item)));
+    }
+    return this.sendRequest({url: path, params});
   }
 }
 
@@ -125,9 +124,8 @@ export function getRecordId(record: unknown, idField: string): string | null {
 }
 
 function hasOrderedTimes({segments}: Booking): boolean {
-  return segments.every(
-    ({arrival, departure}) =>
-      getOrderingMs(arrival) <= getOrderingMs(departure),
+  return segments.every(({arrival, departure}) =>
+    isChronological(arrival, departure),
   );
 }
 

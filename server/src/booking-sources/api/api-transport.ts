@@ -5,6 +5,7 @@ import type {ApiProvider} from './api-provider.types';
 import {OAuthSession, type SendRequest} from './oauth-session';
 
 const MAX_RESPONSE_BYTES = 30 * 1024 * 1024;
+const FIXED_WINDOW_COUNT = 4;
 
 export interface TransportOptions {
   /** Replaces the origin of the provider's API and token URLs. */
@@ -65,9 +66,9 @@ async function acquirePermits(
         windowMs,
         scope === 'account' ? accountId : null,
       ]),
-      // A provider's sliding window can span two of the limiter's fixed windows.
-      requestCount: Math.floor(requestCount / 2),
-      windowMs,
+      // A provider's sliding window overlaps at most one more fixed window than it contains.
+      requestCount: Math.floor(requestCount / (FIXED_WINDOW_COUNT + 1)),
+      windowMs: windowMs / FIXED_WINDOW_COUNT,
     });
   }
 }

@@ -1,9 +1,8 @@
 import {BookingSourceError} from '../booking-source.error';
 import type {ReadContext, SourceStay} from '../booking-source.types';
-import {getOrderingMs} from '../source-values';
+import {DAY_MS, getOrderingMs} from '../source-values';
 import type {GuestStay} from './booking-stays';
 
-const DAY_MS = 24 * 60 * 60_000;
 const LOOKAHEAD_MS = 2 * DAY_MS;
 const MAX_LOOKUP_COUNT = 5;
 

@@ -11,6 +11,7 @@ import {
   getDateWindow,
   getOrderingMs,
   idSchema,
+  isChronological,
 } from '../source-values';
 import {parseEventSummary} from './event-summary';
 import {getEventTimes} from './event-times';
@@ -118,7 +119,7 @@ function mapEvent(
   if (!arrival) {
     return createSkippedRecord(uid, 'DTSTART');
   }
-  if (!departure || getOrderingMs(departure) < getOrderingMs(arrival)) {
+  if (!departure || !isChronological(arrival, departure)) {
     return createSkippedRecord(uid, 'DTEND');
   }
   if (event.isRecurring) {
