@@ -1,4 +1,5 @@
 import type {ReservationInput} from '../reservations/derive-reservation';
+import {getPlannedEnd} from '../reservations/effective-checkout';
 import type {Reservation} from '../reservations/reservation.entity';
 import {cancelStay, hasStarted} from './plan-reported-stay';
 import type {StayTimes} from './resolve-stay-times';
@@ -39,7 +40,7 @@ function findDisplacement(
   activeStays: StayTimes[],
   now: Date,
 ): Date | null {
-  const plannedEnd = stay.lateCheckoutAt ?? stay.departureAt;
+  const plannedEnd = getPlannedEnd(stay);
   const arrivalsMs = activeStays
     .filter(
       other =>

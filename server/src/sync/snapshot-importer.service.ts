@@ -2,6 +2,7 @@ import {Injectable} from '@nestjs/common';
 import type {EntityManager} from 'typeorm';
 import type {SourceSnapshot} from '../booking-sources/booking-source.types';
 import {Clock} from '../clock/clock';
+import {groupBy} from '../common/group-by';
 import type {Connection} from '../connections/connection.entity';
 import {EventPublisher} from '../events/event-publisher';
 import {ReservationWriter} from '../reservations/reservation-writer.service';
@@ -132,17 +133,4 @@ function loadImportedStays(
       cutoff: new Date(now.getTime() - ENDED_STAY_LOOKBACK_MS),
     })
     .getMany();
-}
-
-function groupBy<Item>(
-  items: Item[],
-  getKey: (item: Item) => string,
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item)) ?? [];
-    group.push(item);
-    groups.set(getKey(item), group);
-  }
-  return groups;
 }
