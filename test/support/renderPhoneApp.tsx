@@ -1,5 +1,12 @@
 import '@shopify/flash-list/jestSetup';
-import {act, render, screen, userEvent} from '@testing-library/react-native';
+import {
+  act,
+  render,
+  screen,
+  userEvent,
+  within,
+} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import {PhoneApp} from '../../src/PhoneApp';
 import {createPhone, type Phone} from './createPhone';
 
@@ -32,6 +39,19 @@ export async function openUrl(phone: Phone, url: string) {
 
 export async function press(name: string | RegExp, role = 'button') {
   await userEvent.setup().press(await screen.findByRole(role, {name}));
+  await advanceTime(100);
+}
+
+/** For a dialog's button that has the same name as the button that opened it. */
+export async function pressInDialog(name: string) {
+  await userEvent
+    .setup()
+    .press(within(screen.UNSAFE_getByType(Modal)).getByRole('button', {name}));
+  await advanceTime(100);
+}
+
+export async function sendChangeEvent(phone: Phone, topic: string) {
+  phone.server.sendEvent('changed', {topic, propertyId: null});
   await advanceTime(100);
 }
 

@@ -1,11 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {
-  DeviceRunResult,
-  PropertyDetail,
-  PropertyProblem,
-} from '../../../api/generated';
+import type {PropertyDetail, PropertyProblem} from '../../../api/generated';
 import {Banner, type BannerProps} from '../../../components/phone/Banner';
 import {getStatus} from '../../../components/phone/statuses';
 import type {PhoneNavigation} from '../../../navigation/PhoneRoutes';
@@ -20,7 +16,9 @@ export function ProblemBanners({
   const navigation = useNavigation<PhoneNavigation>();
   const {id: propertyId, connectionId, devices} = property;
 
-  const getRunAction = (result: DeviceRunResult): BannerProps['action'] => {
+  const getRunAction = (
+    result: 'partial' | 'pending',
+  ): BannerProps['action'] => {
     const runId = devices.find(device => device.lastRun?.result === result)
       ?.lastRun?.runId;
     return runId

@@ -28,6 +28,7 @@ export function RemoveLateCheckoutDialog({
       message={t('lateCheckout.removeMessage')}
       confirmLabel={t('lateCheckout.removeConfirm')}
       isDestructive
+      errorMessages={{wouldEndCurrentStay: t('lateCheckout.cannotRemove')}}
       onConfirm={async () => {
         await remove.mutateAsync();
         showToast(t('lateCheckout.removed'));

@@ -1,0 +1,236 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {RefreshControl, ScrollView} from 'react-native';
+import type {PropertySummary} from '../../../src/api/generated';
+import {createPhone} from '../../support/createPhone';
+import {
+  buildOverview,
+  buildPage,
+  buildProperty,
+  createId,
+} from '../../support/hostFactories';
+import {
+  advanceTime,
+  enterText,
+  press,
+  renderPhoneApp,
+  sendChangeEvent,
+} from '../../support/renderPhoneApp';
+
+const PAGE_SIZE = 50;
+const RETRIES_DURATION_MS = 5_000;
+
+function createPhoneWithProperties(properties: PropertySummary[]) {
+  const phone = createPhone();
+  phone.server.setRoute('GET /properties', ({query}) => {
+    const matches = properties.filter(({name}) =>
+      name.includes(query.search ?? ''),
+    );
+    const offset = Number(query.cursor ?? 0);
+    const end = offset + PAGE_SIZE;
+    return buildPage(
+      matches.slice(offset, end),
+      end < matches.length ? String(end) : null,
+    );
+  });
+  return phone;
+}
+
+it('asks to connect a booking system when there are no properties', async () => {
+  await renderPhoneApp();
+
+  expect(
+    screen.getByText('Connect a booking system to see properties'),
+  ).toBeOnTheScreen();
+});
+
+it('shows a property with its status, TV count and next checkout', async () => {
+  await renderPhoneApp(
+    createPhoneWithProperties([buildProperty({deviceCount: 3})]),
+  );
+
+  expect(
+    screen.getByRole('button', {
+      name: 'Harbour House, Occupied, 3 TVs, Today 11:00 · 1 h 19 min',
+    }),
+  ).toBeOnTheScreen();
+});
+
+it('names the zone of a property whose clocks differ from the phone’s', async () => {
+  const property = buildProperty({
+    timeZone: 'America/New_York',
+    nextCheckoutAt: '2027-01-11T16:00:00.000Z',
+  });
+
+  await renderPhoneApp(createPhoneWithProperties([property]));
+
+  expect(screen.getByText('Tomorrow 11:00 · New York time')).toBeOnTheScreen();
+});
+
+it('shows a problem in place of the status', async () => {
+  await renderPhoneApp(
+    createPhoneWithProperties([buildProperty({problems: ['partialCheckout']})]),
+  );
+
+  expect(
+    screen.getByRole('header', {name: 'Needs attention'}),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', {name: /^Harbour House, Partial/}),
+  ).toBeOnTheScreen();
+});
+
+it('shows the totals of all properties', async () => {
+  const phone = createPhoneWithProperties([buildProperty()]);
+  phone.server.setRoute('GET /properties/overview', () =>
+    buildOverview({deviceCount: 9, onlineDeviceCount: 8}),
+  );
+
+  await renderPhoneApp(phone);
+
+  expect(screen.getByLabelText('TVs online: 8/9')).toBeOnTheScreen();
+});
+
+describe('search', () => {
+  const properties = [
+    buildProperty(),
+    buildProperty({id: createId(10), name: 'Pine Cabin'}),
+  ];
+
+  it('shows the server’s matches for the trimmed text', async () => {
+    await renderPhoneApp(createPhoneWithProperties(properties));
+
+    await enterText('Search properties', ' Pine ');
+    await advanceTime(500);
+    await advanceTime(100);
+
+    expect(screen.getByText('Pine Cabin')).toBeOnTheScreen();
+    expect(screen.queryByText('Harbour House')).toBeNull();
+  });
+
+  it('keeps the field when nothing matches', async () => {
+    await renderPhoneApp(createPhoneWithProperties(properties));
+
+    await enterText('Search properties', 'Castle');
+
+    expect(await screen.findByText('No matches')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Search properties')).toHaveDisplayValue(
+      'Castle',
+    );
+  });
+});
+
+describe('with 2,000 properties', () => {
+  const properties = Array.from({length: 2_000}, (_, index) =>
+    buildProperty({id: createId(100 + index), name: `Cabin ${index}`}),
+  );
+
+  it('requests only the first page', async () => {
+    const {server} = await renderPhoneApp(
+      createPhoneWithProperties(properties),
+    );
+
+    expect(
+      server.getRequests('GET /properties').filter(({query}) => query.cursor),
+    ).toEqual([]);
+  });
+
+  it('mounts only the rows near the viewport', async () => {
+    await renderPhoneApp(createPhoneWithProperties(properties));
+
+    expect(screen.getAllByText(/^Cabin/).length).toBeLessThan(PAGE_SIZE / 2);
+  });
+
+  it('requests the next page near the end of the list', async () => {
+    const {server} = await renderPhoneApp(
+      createPhoneWithProperties(properties),
+    );
+
+    fireEvent.scroll(screen.UNSAFE_getByType(ScrollView), {
+      nativeEvent: {
+        contentOffset: {x: 0, y: 9_000},
+        contentSize: {width: 400, height: 10_000},
+        layoutMeasurement: {width: 400, height: 900},
+      },
+    });
+    await advanceTime(500);
+
+    expect(
+      server.getRequests('GET /properties').map(({query}) => query.cursor),
+    ).toContain('50');
+  });
+});
+
+describe('updates', () => {
+  it('shows a change that the event stream announces', async () => {
+    const property = buildProperty();
+    const phone = await renderPhoneApp(createPhoneWithProperties([property]));
+
+    property.status = 'ready';
+    await sendChangeEvent(phone, 'properties');
+
+    expect(
+      screen.getByRole('button', {name: /^Harbour House, Ready/}),
+    ).toBeOnTheScreen();
+  });
+
+  it('refetches on a pull', async () => {
+    const property = buildProperty();
+    await renderPhoneApp(createPhoneWithProperties([property]));
+
+    property.name = 'Harbour Loft';
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText('Harbour Loft')).toBeOnTheScreen();
+  });
+});
+
+describe('without an answer', () => {
+  it('shows a skeleton while loading', async () => {
+    const phone = createPhone();
+    phone.server.setFault({type: 'delay', delayMs: 5_000});
+
+    await renderPhoneApp(phone);
+
+    expect(
+      screen.getByRole('progressbar', {name: 'Loading'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('loads on "Try again" after a failure', async () => {
+    const phone = createPhoneWithProperties([buildProperty()]);
+    phone.server.setFault({type: 'refuse', statusCode: 500}, 'GET /properties');
+    await renderPhoneApp(phone);
+    await advanceTime(RETRIES_DURATION_MS);
+    phone.server.setFault(null, 'GET /properties');
+
+    await press('Try again');
+
+    expect(screen.getByText('Harbour House')).toBeOnTheScreen();
+  });
+
+  it('keeps the list offline, with a notice', async () => {
+    const phone = await renderPhoneApp(
+      createPhoneWithProperties([buildProperty()]),
+    );
+
+    await act(async () => phone.networkMonitor.setConnected(false));
+
+    expect(
+      screen.getByText('You’re offline. This may be out of date.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Harbour House')).toBeOnTheScreen();
+  });
+
+  it('loads by itself when the network returns', async () => {
+    const phone = createPhoneWithProperties([buildProperty()]);
+    phone.networkMonitor.setConnected(false);
+    await renderPhoneApp(phone);
+    expect(
+      screen.getByRole('header', {name: 'You’re offline'}),
+    ).toBeOnTheScreen();
+
+    await act(async () => phone.networkMonitor.setConnected(true));
+
+    expect(await screen.findByText('Harbour House')).toBeOnTheScreen();
+  });
+});

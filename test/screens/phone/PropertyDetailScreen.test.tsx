@@ -1,0 +1,234 @@
+import {act, screen} from '@testing-library/react-native';
+import {
+  buildDevice,
+  buildProperty,
+  buildRun,
+  buildStay,
+  createId,
+  NOW,
+  RUN_ID,
+  STAY_ID,
+} from '../../support/hostFactories';
+import {openPropertyDetail} from '../../support/openPropertyDetail';
+import {
+  advanceTime,
+  pickDateTime,
+  press,
+  sendChangeEvent,
+} from '../../support/renderPhoneApp';
+
+const SIGN_OUT_ROUTE = 'POST /properties/:id/sign-out';
+const SET_LATE_CHECKOUT_ROUTE = 'PUT /reservations/:id/late-checkout';
+const REMOVE_LATE_CHECKOUT_ROUTE = 'DELETE /reservations/:id/late-checkout';
+
+async function openProperty(property = buildProperty()) {
+  const phone = await openPropertyDetail(property);
+  phone.server.setRoute(SIGN_OUT_ROUTE, () => undefined);
+  phone.server.setRoute(SET_LATE_CHECKOUT_ROUTE, () => buildStay());
+  phone.server.setRoute(REMOVE_LATE_CHECKOUT_ROUTE, () => undefined);
+  return phone;
+}
+
+it('shows the current guest and the checkout', async () => {
+  await openProperty();
+
+  expect(screen.getByText('Ana')).toBeOnTheScreen();
+  expect(screen.getByText('Checkout Today 11:00')).toBeOnTheScreen();
+});
+
+it('counts down each minute', async () => {
+  await openProperty();
+
+  await advanceTime(60_000);
+
+  expect(screen.getByText('1 h 18 min left')).toBeOnTheScreen();
+});
+
+it('says when the guest chose an earlier checkout', async () => {
+  await openProperty(
+    buildProperty({
+      currentStay: buildStay({checkoutAt: '2027-01-10T10:00:00.000Z'}),
+    }),
+  );
+
+  expect(
+    screen.getByText(
+      'The guest chose this time. The booking ends Today 11:00.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+it('lists an upcoming stay in the property’s zone', async () => {
+  const stay = buildStay({
+    arrivalAt: '2027-01-11T06:00:00.000Z',
+    checkoutAt: '2027-01-13T02:00:00.000Z',
+  });
+
+  await openProperty(
+    buildProperty({timeZone: 'Asia/Tokyo', upcomingStays: [stay]}),
+  );
+
+  expect(screen.getByText('Tomorrow 15:00 – Wed 11:00')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Hostaway · synced just now · Tokyo time'),
+  ).toBeOnTheScreen();
+});
+
+it('shows when an offline TV was last seen', async () => {
+  const device = buildDevice({
+    isOnline: false,
+    lastSeenAt: '2027-01-10T07:30:00.000Z',
+  });
+
+  await openProperty(buildProperty({devices: [device]}));
+
+  expect(
+    screen.getByRole('button', {name: 'Loft, Offline, Last seen 2 h ago'}),
+  ).toBeOnTheScreen();
+});
+
+it('leads from a partial checkout to its result', async () => {
+  const device = buildDevice({
+    state: 'error',
+    lastRun: {runId: RUN_ID, result: 'partial', at: NOW},
+  });
+  const {server} = await openProperty(
+    buildProperty({problems: ['partialCheckout'], devices: [device]}),
+  );
+  server.setRoute('GET /runs/:id', () => buildRun());
+
+  await press('See result');
+
+  expect(server.getRequests('GET /runs/:id')[0].params).toEqual({id: RUN_ID});
+});
+
+it('says that a deleted property is gone', async () => {
+  const phone = await openProperty();
+
+  phone.server.setFault(
+    {type: 'refuse', statusCode: 404, code: 'notFound'},
+    'GET /properties/:id',
+  );
+  await sendChangeEvent(phone, 'properties');
+
+  expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
+});
+
+describe('Sign out now', () => {
+  it('asks first and names the guest', async () => {
+    const {server} = await openProperty();
+
+    await press('Sign out now');
+
+    expect(screen.getByText('Sign Ana out now?')).toBeOnTheScreen();
+    expect(server.getRequests(SIGN_OUT_ROUTE)).toEqual([]);
+  });
+
+  it('sends the stay that the host saw, although another has begun', async () => {
+    const property = buildProperty();
+    const phone = await openProperty(property);
+    await press('Sign out now');
+    property.currentStay = buildStay({
+      id: createId(20),
+      guestFirstName: 'Mateo',
+    });
+    await sendChangeEvent(phone, 'properties');
+
+    await press('Sign out');
+
+    expect(phone.server.getRequests(SIGN_OUT_ROUTE)).toMatchObject([
+      {body: {reservationId: STAY_ID}},
+    ]);
+  });
+
+  it('requests a clear pass between stays', async () => {
+    const {server} = await openProperty(buildProperty({currentStay: null}));
+
+    await press('Sign out now');
+    await press('Sign out');
+
+    expect(server.getRequests(SIGN_OUT_ROUTE)).toMatchObject([
+      {body: {reservationId: null}},
+    ]);
+  });
+
+  it('fails offline and is not sent later', async () => {
+    const {server, networkMonitor} = await openProperty();
+    server.setFault({type: 'unreachable'});
+    await act(async () => networkMonitor.setConnected(false));
+    await press('Sign out now');
+    await press('Sign out');
+
+    server.setFault(null);
+    await act(async () => networkMonitor.setConnected(true));
+    await advanceTime(5_000);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/can’t be reached/);
+    expect(server.getRequests(SIGN_OUT_ROUTE)).toHaveLength(1);
+  });
+
+  it('is not offered without a TV in guest mode', async () => {
+    await openProperty(
+      buildProperty({devices: [buildDevice({guestMode: false})]}),
+    );
+
+    expect(screen.queryByRole('button', {name: 'Sign out now'})).toBeNull();
+  });
+});
+
+describe('Late checkout', () => {
+  it('adds the hours of a shortcut to the departure', async () => {
+    const {server} = await openProperty();
+    await press('Late checkout');
+
+    await press('+2 h');
+    await press('Save');
+
+    expect(server.getRequests(SET_LATE_CHECKOUT_ROUTE)).toMatchObject([
+      {params: {id: STAY_ID}, body: {checkoutAt: '2027-01-10T13:00:00.000Z'}},
+    ]);
+  });
+
+  it('reads the picked date and time in the property’s zone', async () => {
+    const {server} = await openProperty(
+      buildProperty({timeZone: 'America/New_York'}),
+    );
+    await press('Late checkout');
+
+    await pickDateTime(/^Date/, '2027-01-11');
+    await pickDateTime(/^Time/, '14:30');
+    await press('Save');
+
+    expect(server.getRequests(SET_LATE_CHECKOUT_ROUTE)).toMatchObject([
+      {body: {checkoutAt: '2027-01-11T19:30:00.000Z'}},
+    ]);
+  });
+
+  it('explains an overlap with the next guest', async () => {
+    const {server} = await openProperty();
+    server.setFault(
+      {type: 'refuse', statusCode: 409, code: 'lateCheckoutOverlaps'},
+      SET_LATE_CHECKOUT_ROUTE,
+    );
+    await press('Late checkout');
+
+    await press('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /The next guest arrives before then/,
+    );
+  });
+
+  it('is removed after a confirmation', async () => {
+    const {server} = await openProperty(
+      buildProperty({currentStay: buildStay({hasLateCheckout: true})}),
+    );
+    await press('Late checkout');
+
+    await press('Remove late checkout');
+    await press('Remove');
+
+    expect(server.getRequests(REMOVE_LATE_CHECKOUT_ROUTE)).toHaveLength(1);
+    expect(screen.getByText('Late checkout removed')).toBeOnTheScreen();
+  });
+});
