@@ -10,7 +10,15 @@ export interface RateLimitRule {
   windowSeconds: number;
 }
 
-/** Fixed-window counters that all instances share. */
+function createRateLimitedException(remainingMs: number): ApiException {
+  return new ApiException(
+    HttpStatus.TOO_MANY_REQUESTS,
+    'rateLimited',
+    `Too many attempts; retry in ${Math.ceil(remainingMs / 1000)} s`,
+  );
+}
+
+/** Fixed-window counters that all instances share. Keys are hashed, so the table holds no address. */
 @Injectable()
 export class RateLimitService {
   constructor(private readonly dataSource: DataSource) {}
@@ -19,17 +27,33 @@ export class RateLimitService {
   async consumeAttempt(rule: RateLimitRule, key: string): Promise<void> {
     const remainingMs = await this.countAttempt(rule, key);
     if (remainingMs !== null) {
-      throw new ApiException(
-        HttpStatus.TOO_MANY_REQUESTS,
-        'rateLimited',
-        `Too many attempts; retry in ${Math.ceil(remainingMs / 1000)} s`,
-      );
+      throw createRateLimitedException(remainingMs);
+    }
+  }
+
+  /** Throws 429 when `key` has reached the limit of `rule`, without counting an attempt. */
+  async assertAttemptsRemain(rule: RateLimitRule, key: string): Promise<void> {
+    const counter = await this.createLimiter(rule).get(hashToken(key));
+    if (counter?.remainingPoints === 0) {
+      throw createRateLimitedException(counter.msBeforeNext);
     }
   }
 
   /** Returns null when the attempt is within `rule`, else the milliseconds until the window ends. */
   async countAttempt(rule: RateLimitRule, key: string): Promise<number | null> {
-    const limiter = new RateLimiterPostgres({
+    try {
+      await this.createLimiter(rule).consume(hashToken(key));
+      return null;
+    } catch (rejection) {
+      if (rejection instanceof RateLimiterRes) {
+        return rejection.msBeforeNext;
+      }
+      throw rejection;
+    }
+  }
+
+  private createLimiter(rule: RateLimitRule): RateLimiterPostgres {
+    return new RateLimiterPostgres({
       storeClient: this.dataSource,
       storeType: 'typeorm',
       tableName: 'rate_limit',
@@ -39,15 +63,5 @@ export class RateLimitService {
       points: rule.maxCount,
       duration: rule.windowSeconds,
     });
-    try {
-      // The hash keeps e-mail and IP addresses out of the table, and bounds the key's length.
-      await limiter.consume(hashToken(key));
-      return null;
-    } catch (rejection) {
-      if (rejection instanceof RateLimiterRes) {
-        return rejection.msBeforeNext;
-      }
-      throw rejection;
-    }
   }
 }
