@@ -40,8 +40,8 @@ export default defineConfig({
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
       moduleTypes,
-      input: ['index.html', 'tv.html', 'phone.html'].map(page =>
-        resolve(root, page),
+      input: ['index.html', 'tv.html', 'tv-states.html', 'phone.html'].map(
+        page => resolve(root, page),
       ),
     },
   },

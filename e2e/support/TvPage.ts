@@ -51,6 +51,28 @@ export class TvPage {
     await this.page.keyboard.press('Escape');
   }
 
+  async checkOutNow() {
+    await this.select('Check out');
+    await this.select(/^Check out now/);
+    await this.select('Yes, check out');
+  }
+
+  async holdKeysUntil(keys: string[], expectedText: string) {
+    for (const key of keys) {
+      await this.page.keyboard.down(key);
+    }
+    await expect(this.getText(expectedText)).toBeVisible();
+    for (const key of keys) {
+      await this.page.keyboard.up(key);
+    }
+  }
+
+  async enterPin(pin: string) {
+    for (const digit of pin) {
+      await this.select(digit);
+    }
+  }
+
   /** Decodes the QR code from the screen's pixels. */
   async scanQrCode() {
     const readText = async () => {

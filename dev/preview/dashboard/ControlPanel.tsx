@@ -6,8 +6,8 @@ import {
   SECOND_MS,
 } from '../../../src/utils/timeUnits';
 import {publishClockOffset} from '../browser/clockChannel';
-import {DEMO_ADMIN_PIN} from './demoSetup';
-import {devServer} from './devices';
+import {DEMO_ADMIN_PIN, isTvLinked} from './demoSetup';
+import {devServer, TV_LABELS} from './devices';
 import {MailInbox} from './MailInbox';
 import {usePolledValue} from './usePolledValue';
 
@@ -34,11 +34,11 @@ function formatInstant(instant: string): string {
   });
 }
 
-export function ControlPanel(): ReactElement | null {
+export function ControlPanel(): ReactElement {
   const state = usePolledValue(getServerState, SECOND_MS);
   const [failure, setFailure] = useState<string>();
-  if (!state) {
-    return null;
+  if (!state || !TV_LABELS.every(isTvLinked)) {
+    return <p className="panel secondary">Linking the two TVs…</p>;
   }
   const nowMs = Date.parse(state.now);
   const stay =

@@ -21,13 +21,19 @@ export async function signInPhone(): Promise<void> {
   }
 }
 
+function getLinkedKey(label: string): string {
+  return `${getDeviceName(label)}/isDemoLinked`;
+}
+
+export function isTvLinked(label: string): boolean {
+  return localStorage.getItem(getLinkedKey(label)) !== null;
+}
+
 /** Links the TV to the seeded property through the real API, once for each seed. */
 export async function linkTvOnce(label: string, tv: TvControls): Promise<void> {
-  const doneKey = `${getDeviceName(label)}/isDemoLinked`;
-  if (localStorage.getItem(doneKey) !== null) {
+  if (isTvLinked(label)) {
     return;
   }
-  localStorage.setItem(doneKey, 'true');
   const [sessionToken, {demoPropertyId}, {code}] = await Promise.all([
     devServer.createSessionToken(),
     devServer.getState(),
@@ -49,4 +55,5 @@ export async function linkTvOnce(label: string, tv: TvControls): Promise<void> {
     },
   });
   tv.signInGuest();
+  localStorage.setItem(getLinkedKey(label), 'true');
 }
