@@ -51,6 +51,7 @@ export function OptionList({
       style={[styles.list, style]}>
       <ScrollView
         ref={scrollViewRef}
+        scrollEnabled={false}
         scrollsChildToFocus={false}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}

@@ -8,7 +8,8 @@ interface CenteredScroll {
 
 /**
  * Scrolls a list so that an item has `leadingItemCount` items before it, without a render.
- * Android's own scrolling leaves the focused item at the edge, which clips its focus ring.
+ * Android's own scrolling leaves the focused item at the edge, which clips its focus ring,
+ * so the ScrollView turns it off with `scrollEnabled` and `scrollsChildToFocus`.
  */
 export function useCenteredScroll(
   axis: 'x' | 'y',

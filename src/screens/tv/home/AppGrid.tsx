@@ -69,6 +69,7 @@ export const AppGrid = memo(function AppGridView({
       <ScrollView
         ref={scrollViewRef}
         horizontal
+        scrollEnabled={false}
         scrollsChildToFocus={false}
         showsHorizontalScrollIndicator={false}>
         <View style={styles.rows}>

@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getApiError} from '../../../api/apiErrors';
+import {zSetupMailRequest} from '../../../api/generated/zod.gen';
 import {DialogCard} from '../../../components/tv/DialogCard';
 import {TvButton} from '../../../components/tv/TvButton';
 import {SCREEN_MARGIN_Y_DP} from '../../../components/tv/tvConstants';
@@ -23,10 +24,15 @@ export function SetupMailDialog({onClose}: {onClose(): void}): ReactElement {
   const [failure, setFailure] = useState<MailFailure | null>(null);
 
   async function sendMail(): Promise<void> {
+    const request = zSetupMailRequest.safeParse({email: email.trim()});
+    if (!request.success) {
+      setFailure('invalidInput');
+      return;
+    }
     setFailure(null);
     setStatus('sending');
     try {
-      await runtime.requestSetupMail(email.trim());
+      await runtime.requestSetupMail(request.data.email);
       setStatus('sent');
     } catch (error) {
       setFailure(getMailFailure(error));
