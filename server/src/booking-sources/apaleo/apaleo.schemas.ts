@@ -92,7 +92,7 @@ function mapSegments(reservation: Reservation): Segment[] {
     return {
       unitId,
       arrival: {instant: isFirst ? arrival : from},
-      departure: {instant: isLast ? departure : to},
+      departure: {instant: isLast || to > departure ? departure : to},
       checkedInAt: isFirst ? reservation.checkInTime : null,
     };
   });

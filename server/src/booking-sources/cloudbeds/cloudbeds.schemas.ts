@@ -103,8 +103,12 @@ const listedReservationSchema = z.object({
   ),
 });
 
-export const reservationSchema =
-  listedReservationSchema.transform(mapReservation);
+export const reservationSchema = listedReservationSchema
+  // Unassigned rooms are listed too, so an empty list is incomplete and vacates nothing.
+  .refine(({status, rooms}) => status !== 'confirmed' || rooms.length > 0, {
+    path: ['rooms'],
+  })
+  .transform(mapReservation);
 
 /** `getReservation` names the same values differently, and has no status per room. */
 export const reservationDetailsSchema = z
