@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {ActivityIndicator, TouchableRipple} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 import type {Theme, ThemeColors} from '../../themes/Theme';
 import {useStyles, useTheme} from '../../themes/ThemeContext';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {CONTROL_HEIGHT_DP, TOUCH_TARGET_DP} from './metrics';
+import {Spinner} from './Spinner';
 
 type ButtonVariant = 'primary' | 'secondary' | 'selected' | 'text' | 'danger';
 
@@ -49,7 +50,7 @@ export function Button({
         style,
       ]}>
       <View style={[styles.content, isCompact && styles.compactContent]}>
-        {isLoading && <ActivityIndicator aria-hidden size={18} color={color} />}
+        {isLoading && <Spinner color={color} />}
         {icon && !isLoading && <Icon name={icon} color={color} />}
         <AppText
           size={isCompact ? 'small' : 'body'}

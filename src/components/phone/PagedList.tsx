@@ -1,13 +1,12 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
 import type {PagedQuery} from '../../hooks/phone/usePagedQuery';
 import {useRefreshControl} from '../../hooks/phone/useRefreshControl';
 import type {Theme} from '../../themes/Theme';
 import {useStyles} from '../../themes/ThemeContext';
 import {QueryPlaceholder, StaleDataBanner} from './QueryContent';
+import {Spinner} from './Spinner';
 
 interface PagedListProps<Row> extends Pick<
   FlashListProps<Row>,
@@ -32,7 +31,6 @@ export function PagedList<Row>({
   onRefresh = query.refetch,
   ...listProps
 }: PagedListProps<Row>): ReactElement {
-  const {t} = useTranslation('host');
   const styles = useStyles(createStyles);
   const refreshControl = useRefreshControl(onRefresh);
   const placeholder = rows ? emptyState : <QueryPlaceholder query={query} />;
@@ -61,10 +59,7 @@ export function PagedList<Row>({
         ListEmptyComponent={placeholder}
         ListFooterComponent={
           query.hasNextPage && !query.isError ? (
-            <ActivityIndicator
-              aria-label={t('states.loading')}
-              style={styles.spinner}
-            />
+            <Spinner style={styles.spinner} />
           ) : null
         }
         onEndReached={() => {

@@ -1,13 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
 import {useStore} from 'zustand';
 import {isTransientError} from '../../api/apiErrors';
 import {AppText} from '../../components/AppText';
 import {Logo} from '../../components/Logo';
 import {Banner} from '../../components/phone/Banner';
 import {ScreenFrame} from '../../components/phone/ScreenFrame';
+import {Spinner} from '../../components/phone/Spinner';
 import {useErrorMessage} from '../../hooks/phone/useErrorMessage';
 import {usePhoneRuntime} from '../../hooks/phone/usePhoneRuntime';
 import {
@@ -31,7 +31,7 @@ export function SignInScreen(): ReactElement {
       <ScreenFrame>
         <View style={[styles.content, styles.progress]}>
           <Logo size={64} />
-          <ActivityIndicator />
+          <Spinner />
           <AppText tone="neutral">{t('signIn.verifying')}</AppText>
         </View>
       </ScreenFrame>

@@ -1,0 +1,30 @@
+import type {PhonePage} from '../support/PhonePage';
+
+const VIEWPORTS = [
+  {width: 320, height: 640},
+  {width: 390, height: 844},
+];
+/** Transitions run in JavaScript, which Playwright can neither finish nor observe. */
+const TRANSITION_DURATION_MS = 400;
+
+/** Saves the screen in both themes and at both widths. */
+export async function capturePhone({page}: PhonePage, name: string) {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await page.mouse.move(0, 0);
+    await page.waitForTimeout(TRANSITION_DURATION_MS);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({colorScheme});
+      await page.evaluate(
+        () =>
+          new Promise(resolve =>
+            requestAnimationFrame(() => requestAnimationFrame(resolve)),
+          ),
+      );
+      await page.screenshot({
+        path: `screenshots/phone/${name}-${colorScheme}-${viewport.width}.png`,
+        animations: 'disabled',
+      });
+    }
+  }
+}
