@@ -51,6 +51,25 @@ describe('apaleo', () => {
     ]);
   });
 
+  it('ignores an assigned range after the departure', async ({
+    server,
+    connection,
+  }) => {
+    server.addUnit({id: 2});
+    server.addBooking({
+      ...CURRENT_BOOKING,
+      departureDate: '2027-03-06',
+      segments: [
+        {unitId: 1, arrivalDate: '2027-03-04', departureDate: '2027-03-06'},
+        {unitId: 2, arrivalDate: '2027-03-06', departureDate: '2027-03-08'},
+      ],
+    });
+
+    expect(await connection.readStays()).toMatchObject([
+      {unit: 'LIS-1', departureDate: '2027-03-06'},
+    ]);
+  });
+
   it('applies the check-in only to the first room of a split stay', async ({
     server,
     connection,

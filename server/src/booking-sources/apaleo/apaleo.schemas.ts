@@ -76,10 +76,12 @@ export const reservationSchema = reservationFieldsSchema.transform(
 function mapSegments(reservation: Reservation): Segment[] {
   const {arrival, departure, unit, assignedUnits} = reservation;
   const ranges = (assignedUnits ?? []).flatMap(assignment =>
-    assignment.timeRanges.map(range => ({
-      ...range,
-      unitId: assignment.unit.id,
-    })),
+    assignment.timeRanges
+      .filter(range => range.from < departure)
+      .map(range => ({
+        ...range,
+        unitId: assignment.unit.id,
+      })),
   );
   if (ranges.length === 0 && unit) {
     ranges.push({from: arrival, to: departure, unitId: unit.id});
