@@ -26,11 +26,14 @@ export function getClearing(
   {activeStayId}: Device,
   {currentStay, upcomingStays}: PropertyStays,
 ): ClearingDto {
-  if (activeStayId !== null && activeStayId !== currentStay?.id) {
+  // Between stays, the TV can hold the next one, which its guest started early.
+  const assignedStay =
+    currentStay ?? upcomingStays.find(stay => stay.id === activeStayId);
+  if (activeStayId !== null && activeStayId !== assignedStay?.id) {
     return {when: 'now', at: null};
   }
-  if (currentStay !== null) {
-    return {when: 'atCheckout', at: currentStay.checkoutAt};
+  if (assignedStay) {
+    return {when: 'atCheckout', at: assignedStay.checkoutAt};
   }
   return {when: 'beforeNextStay', at: upcomingStays.at(0)?.arrivalAt ?? null};
 }

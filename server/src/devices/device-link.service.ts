@@ -35,6 +35,12 @@ const ATTEMPTS_PER_HOST: RateLimitRule = {
   windowSeconds: 3600,
 };
 
+const WRONG_CODES_PER_HOST: RateLimitRule = {
+  name: 'wrongLinkCodesPerHost',
+  maxCount: 30,
+  windowSeconds: 600,
+};
+
 @Injectable()
 export class DeviceLinkService {
   constructor(
@@ -179,7 +185,15 @@ export class DeviceLinkService {
     attempt: (manager: EntityManager) => Promise<Result>,
   ): Promise<Result> {
     await this.rateLimits.consumeAttempt(ATTEMPTS_PER_HOST, hostId);
-    return this.dataSource.transaction(attempt);
+    await this.rateLimits.assertAttemptsRemain(WRONG_CODES_PER_HOST, hostId);
+    try {
+      return await this.dataSource.transaction(attempt);
+    } catch (error) {
+      if (error instanceof ApiException && error.code === 'linkCodeUnknown') {
+        await this.rateLimits.countAttempt(WRONG_CODES_PER_HOST, hostId);
+      }
+      throw error;
+    }
   }
 
   /** A code moves a TV only within one account: a takeover would silently end its owner's sign-outs. */

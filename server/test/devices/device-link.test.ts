@@ -1,0 +1,306 @@
+import {pbkdf2Sync, randomUUID} from 'node:crypto';
+import {describe, expect, it} from 'vitest';
+import {openEventStream} from '../support/event-stream';
+import {createProperty} from '../support/factories';
+import {ANA, createRental, MATEO} from '../support/rental';
+import {useTestServer} from '../support/test-server';
+import {createTv} from '../support/tv-client';
+
+const BULK_TEST_TIMEOUT_MS = 120_000;
+
+const server = useTestServer();
+
+/** A rental, and an unlinked TV that shows a code. */
+async function prepareLink() {
+  const rental = await createRental(server);
+  const newTv = await createTv(server, null);
+  const code = await newTv.createLinkCode();
+  const body = {code, propertyId: rental.property.id, adminPin: '0421'};
+  return {
+    ...rental,
+    newTv,
+    code,
+    body,
+    linkDevice: (values = {}) =>
+      rental.requestAsHost('POST', '/link', {...body, ...values}),
+    previewLink: async (values = {}) =>
+      (
+        await rental.requestAsHost('POST', '/link/preview', {
+          ...body,
+          ...values,
+        })
+      ).body,
+  };
+}
+
+describe('linking', () => {
+  it('links the TV with its label and guest mode on', async () => {
+    const {newTv, property, linkDevice} = await prepareLink();
+
+    const response = await linkDevice({roomLabel: ' Studio '});
+
+    expect(response.body).toMatchObject({
+      id: newTv.id,
+      propertyId: property.id,
+      roomLabel: 'Studio',
+      guestMode: true,
+      state: 'idle',
+    });
+    expect(await newTv.getSchedule()).toMatchObject({
+      roomLabel: 'Studio',
+      property: {id: property.id},
+    });
+  });
+
+  it('notifies the TV', async () => {
+    const {newTv, linkDevice} = await prepareLink();
+    const stream = await openEventStream(
+      server,
+      `/devices/${newTv.id}/events`,
+      newTv.token,
+    );
+
+    await linkDevice();
+
+    expect(await stream.waitForEvent('scheduleChanged')).toEqual({});
+  });
+
+  it('gives the TV a salted hash of the PIN', async () => {
+    const {newTv, linkDevice} = await prepareLink();
+
+    await linkDevice();
+
+    const {saltHex, iterationCount, hashHex} = (await newTv.getSchedule())
+      .adminPinHash;
+    expect(hashHex).toBe(
+      pbkdf2Sync(
+        '0421',
+        Buffer.from(saltHex, 'hex'),
+        iterationCount,
+        32,
+        'sha256',
+      ).toString('hex'),
+    );
+  });
+
+  it.each([' ', '-'])(
+    'accepts the code in lower case, split by "%s"',
+    async separator => {
+      const {code, linkDevice} = await prepareLink();
+
+      const response = await linkDevice({
+        code: ` ${code.slice(0, 4)}${separator}${code.slice(4)}\n`.toLowerCase(),
+      });
+
+      expect(response.status).toBe(201);
+    },
+  );
+
+  it.each([
+    ['a label of 41 characters', {roomLabel: 'x'.repeat(41)}, 'invalidInput'],
+    ['a PIN of three digits', {adminPin: '123'}, 'invalidInput'],
+    ['a code of seven characters', {code: 'ACDEFGH'}, 'invalidInput'],
+    ['an unknown code', {code: '00000000'}, 'linkCodeUnknown'],
+    ['an unknown property', {propertyId: randomUUID()}, 'notFound'],
+  ])(
+    'refuses %s, and keeps the code usable',
+    async (_name, values, expectedCode) => {
+      const {linkDevice} = await prepareLink();
+
+      const response = await linkDevice(values);
+
+      expect(response.body.code).toBe(expectedCode);
+      expect((await linkDevice()).status).toBe(201);
+    },
+  );
+
+  it("refuses another host's property", async () => {
+    const {newTv, linkDevice} = await prepareLink();
+    const other = await createRental(server);
+
+    const response = await linkDevice({propertyId: other.property.id});
+
+    expect(response.status).toBe(404);
+    expect((await newTv.getSchedule()).property).toBeNull();
+  });
+});
+
+describe('a link code', () => {
+  it('expires after ten minutes', async () => {
+    const {newTv, linkDevice} = await prepareLink();
+    server.clock.advance({minutes: 10});
+
+    const response = await linkDevice();
+
+    expect(response.body).toMatchObject({
+      statusCode: 410,
+      code: 'linkCodeExpired',
+    });
+    expect((await newTv.getSchedule()).property).toBeNull();
+  });
+
+  it('is used once by concurrent attempts on two instances', async () => {
+    const {host, body} = await prepareLink();
+    const instances = [server, await server.startInstance()];
+
+    const responses = await Promise.all(
+      [0, 1, 0, 1, 0, 1].map(index =>
+        instances[index].request('POST', '/link', {token: host.token, body}),
+      ),
+    );
+
+    expect(responses.map(response => response.status).sort()).toEqual([
+      201, 410, 410, 410, 410, 410,
+    ]);
+  });
+
+  it('expires when the TV is linked by a newer code', async () => {
+    const {newTv, linkDevice} = await prepareLink();
+    await linkDevice({code: await newTv.createLinkCode()});
+
+    expect((await linkDevice()).status).toBe(410);
+  });
+
+  it('cannot be guessed by repeated attempts', async () => {
+    const {newTv, linkDevice} = await prepareLink();
+    await Promise.all(
+      Array.from({length: 30}, () => linkDevice({code: '00000000'})),
+    );
+
+    const response = await linkDevice();
+
+    expect(response.status).toBe(429);
+    expect((await newTv.getSchedule()).property).toBeNull();
+  });
+
+  it(
+    'is accepted for each of 200 TVs in a row',
+    {timeout: BULK_TEST_TIMEOUT_MS},
+    async () => {
+      const {linkDevice} = await prepareLink();
+      const codes = await Promise.all(
+        Array.from({length: 200}, async () =>
+          (await createTv(server, null)).createLinkCode(),
+        ),
+      );
+
+      const statuses = new Set();
+      for (const code of codes) {
+        statuses.add((await linkDevice({code})).status);
+      }
+
+      expect([...statuses]).toEqual([201]);
+    },
+  );
+});
+
+describe('a TV that is linked already', () => {
+  it('moves to another property of the same host', async () => {
+    const {host, tv, linkDevice} = await prepareLink();
+    const cabin = await createProperty(server, host, {name: 'Cabin'});
+
+    await linkDevice({code: await tv.createLinkCode(), propertyId: cabin.id});
+
+    expect((await tv.getSchedule()).property.name).toBe('Cabin');
+  });
+
+  it('is not taken over by another host', async () => {
+    const {linkDevice} = await prepareLink();
+    const owner = await createRental(server);
+
+    const response = await linkDevice({code: await owner.tv.createLinkCode()});
+
+    expect(response.body).toMatchObject({
+      statusCode: 409,
+      code: 'deviceLinkedElsewhere',
+    });
+    expect((await owner.tv.getSchedule()).property.id).toBe(owner.property.id);
+  });
+
+  it('is previewed with its property', async () => {
+    const {tv, previewLink} = await prepareLink();
+    const code = await tv.createLinkCode();
+
+    const preview = await previewLink({
+      code: code.toLowerCase(),
+      propertyId: undefined,
+    });
+
+    expect(preview).toEqual({
+      code,
+      model: 'Chromecast',
+      missingRights: [],
+      linkedPropertyName: 'Harbour House',
+      clearing: null,
+    });
+  });
+});
+
+describe('rule 15', () => {
+  it('assigns the stay in progress, without a run', async () => {
+    const {newTv, bookStay, linkDevice, listRuns} = await prepareLink();
+    const stay = await bookStay();
+
+    await linkDevice();
+    await server.runDueWork();
+
+    expect((await newTv.getSchedule()).activation.stayId).toBe(stay.id);
+    expect(await listRuns()).toEqual([]);
+  });
+
+  it('assigns no stay between stays', async () => {
+    const {newTv, bookStay, linkDevice} = await prepareLink();
+    await bookStay(MATEO);
+
+    await linkDevice();
+
+    expect((await newTv.getSchedule()).activation).toEqual({
+      id: expect.any(String),
+      stayId: null,
+    });
+  });
+
+  it.each([
+    [
+      'at the checkout of the stay in progress',
+      ANA,
+      {when: 'atCheckout', at: ANA.departureAt},
+    ],
+    [
+      'before the next stay',
+      MATEO,
+      {when: 'beforeNextStay', at: MATEO.arrivalAt},
+    ],
+  ])('previews clearing %s', async (_name, booking, expectedClearing) => {
+    const {bookStay, previewLink} = await prepareLink();
+    await bookStay(booking);
+
+    expect((await previewLink()).clearing).toEqual(expectedClearing);
+  });
+
+  it('previews clearing now when the TV holds a different stay', async () => {
+    const {newTv, bookStay, previewLink} = await prepareLink();
+    await bookStay();
+    await newTv.sendHeartbeat({activeStayId: randomUUID()});
+
+    expect((await previewLink()).clearing).toEqual({when: 'now', at: null});
+  });
+
+  it('unlinks without a run, and keeps the PIN', async () => {
+    const {newTv, bookStay, linkDevice, listRuns, requestAsHost} =
+      await prepareLink();
+    const stay = await bookStay();
+    await linkDevice();
+    const {adminPinHash} = await newTv.getSchedule();
+
+    await requestAsHost('DELETE', `/devices/${newTv.id}/link`);
+
+    expect(await newTv.getSchedule(stay.id)).toMatchObject({
+      property: null,
+      activation: null,
+      stays: [],
+      adminPinHash,
+    });
+    expect(await listRuns()).toEqual([]);
+  });
+});
