@@ -11,7 +11,7 @@ import type {SourceSnapshot} from '../booking-sources/booking-source.types';
 import {ApiException} from '../common/api-exception';
 import {Property} from '../properties/property.entity';
 import {Reservation} from '../reservations/reservation.entity';
-import {isSameFeedStay} from '../sync/plan-stay-changes';
+import {isSameFeedStay} from '../sync/match-stays';
 import {Connection} from './connection.entity';
 
 type Account = Pick<

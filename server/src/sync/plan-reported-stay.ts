@@ -11,8 +11,6 @@ import {
 
 export type PlannedProperty = TimeSettings & {id: string};
 
-const NOT_MISSING = {missingSince: null, missingSyncCount: 0};
-
 export function hasStarted(stay: Reservation, now: Date): boolean {
   return stay.startsAt <= now && stay.startsAt <= stay.checkoutAt;
 }
@@ -37,31 +35,32 @@ export function planReportedStay(
   }
 
   const reported: ReservationInput = {
-    ...times,
-    ...NOT_MISSING,
+    id: stored?.id,
     propertyId: property.id,
     externalId: source.externalId,
     guestFirstName: source.guestFirstName ?? stored?.guestFirstName ?? null,
     sourceArrival: source.arrival,
     sourceDeparture: source.departure,
+    arrivalAt: times.arrivalAt,
+    departureAt: times.departureAt,
     status: 'confirmed',
     endedAt: null,
+    missingSince: null,
+    missingSyncCount: 0,
   };
-  if (stored === undefined) {
+  if (stored === undefined || !hasStarted(stored, now)) {
     return [reported];
   }
-  if (!hasStarted(stored, now)) {
-    return [{...reported, id: stored.id}];
-  }
   if (isLaterPeriod(reported, stored, property.timeZone, now)) {
-    return openStay ? [cancelStay(openStay, now), reported] : [reported];
+    const newStay = {...reported, id: undefined};
+    return openStay ? [cancelStay(openStay, now), newStay] : [newStay];
   }
   // The guest may be present, so only a check-in moves a started stay's arrival later.
   const isArrivalAccepted =
     times.arrivalAt < stored.arrivalAt ||
     (source.checkedInAt !== null && times.arrivalAt <= now);
   const arrivalAt = isArrivalAccepted ? times.arrivalAt : stored.arrivalAt;
-  return [{...reported, id: stored.id, arrivalAt}];
+  return [{...reported, arrivalAt}];
 }
 
 export function cancelStay(stay: Reservation, now: Date): ReservationInput {
@@ -93,7 +92,7 @@ function planStayWithoutTimes(
       return {...stay, endedAt: now};
     case 'confirmed':
     case 'unknown':
-      return {...stay, ...NOT_MISSING, endedAt: null};
+      return {...stay, endedAt: null, missingSince: null, missingSyncCount: 0};
   }
 }
 

@@ -83,12 +83,13 @@ export class SyncQueue {
     });
   }
 
-  /** Returns no lease when nothing is requested, or another sync is in progress. */
-  claimRequestedSync(connectionId: string): Promise<SyncLease[]> {
-    return this.claimLeases(
+  /** Returns null when nothing is requested, or another sync is in progress. */
+  async claimRequestedSync(connectionId: string): Promise<SyncLease | null> {
+    const leases = await this.claimLeases(
       `id = :connectionId AND ${IS_REQUESTED} AND ${IS_UNLEASED}`,
       {connectionId},
     );
+    return leases[0] ?? null;
   }
 
   /** `providerIds` leaves the connections of a newer release's providers to its instances. */

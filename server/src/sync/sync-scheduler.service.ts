@@ -1,6 +1,7 @@
 import {setTimeout as delay} from 'node:timers/promises';
 import {
   type BeforeApplicationShutdown,
+  HttpStatus,
   Injectable,
   Logger,
   type OnModuleInit,
@@ -8,7 +9,7 @@ import {
 import {BookingSourceRegistry} from '../booking-sources/booking-source.registry';
 import {Clock} from '../clock/clock';
 import {Ticker} from '../clock/ticker';
-import {createNotFoundException} from '../common/api-exception';
+import {ApiException, createNotFoundException} from '../common/api-exception';
 import {type SyncLease, SyncQueue} from './sync-queue.service';
 import {SyncRunner} from './sync-runner.service';
 
@@ -60,13 +61,19 @@ export class SyncScheduler implements OnModuleInit, BeforeApplicationShutdown {
       throw createNotFoundException('Connection');
     }
     do {
-      const syncs = await this.startRequestedSync(connectionId);
-      await (syncs.length > 0
-        ? Promise.all(syncs)
+      if (this.isShuttingDown) {
+        throw new ApiException(
+          HttpStatus.SERVICE_UNAVAILABLE,
+          'shuttingDown',
+          'The instance is shutting down; the sync remains queued',
+        );
+      }
+      const lease = await this.queue.claimRequestedSync(connectionId);
+      await (lease
+        ? this.startSync(lease)
         : delay(COMPLETION_CHECK_INTERVAL_MS));
     } while (
-      !this.isShuttingDown &&
-      (await this.queue.isRequestPending(connectionId, request.requestNumber))
+      await this.queue.isRequestPending(connectionId, request.requestNumber)
     );
   }
 
@@ -88,14 +95,14 @@ export class SyncScheduler implements OnModuleInit, BeforeApplicationShutdown {
     }
   }
 
-  /** Returns the started sync, or none when the request is left to the lease's holder. */
-  private async startRequestedSync(
-    connectionId: string,
-  ): Promise<Promise<void>[]> {
-    const leases = this.isShuttingDown
-      ? []
+  /** Without the lease, the request is left to the lease's holder or to the next tick. */
+  private async startRequestedSync(connectionId: string): Promise<void> {
+    const lease = this.isShuttingDown
+      ? null
       : await this.queue.claimRequestedSync(connectionId);
-    return leases.map(lease => this.startSync(lease));
+    if (lease !== null) {
+      void this.startSync(lease);
+    }
   }
 
   private startSync(lease: SyncLease): Promise<void> {

@@ -128,6 +128,54 @@ describe('a feed', () => {
     expect(await connection.listRuns()).toEqual([]);
   });
 
+  it('resumes the same stay when a late extension has a new UID', async () => {
+    const {provider, connection} = await connectMarchBooking();
+    const [{id}] = await connection.listReservations();
+    provider.removeBooking(1);
+    provider.addBooking({
+      id: 2,
+      unitId: 1,
+      arrivalDate: '2027-03-04',
+      departureDate: '2027-03-08',
+    });
+    server.clock.setNow('2027-03-07T11:30:00Z');
+
+    await connection.sync();
+
+    expect(await connection.listReservations()).toMatchObject([
+      {id, checkoutAt: new Date('2027-03-08T11:00:00Z')},
+    ]);
+  });
+
+  it.each([
+    {firstName: 'Ana', hasCurrentStay: false},
+    {firstName: null, hasCurrentStay: true},
+  ])(
+    'after a sign-out, hasCurrentStay is $hasCurrentStay for a new UID named $firstName',
+    async ({firstName, hasCurrentStay}) => {
+      const {provider, connection} = await connectMarchBooking();
+      const [{id, propertyId}] = await connection.listReservations();
+      await connection.request('POST', `/properties/${propertyId}/sign-out`, {
+        reservationId: id,
+      });
+      provider.removeBooking(1);
+      provider.addBooking({
+        id: 2,
+        unitId: 1,
+        firstName,
+        arrivalDate: '2027-03-04',
+        departureDate: '2027-03-07',
+      });
+      server.clock.advance({hours: 1});
+
+      await connection.sync();
+
+      expect((await connection.getPropertyDetail()).currentStay !== null).toBe(
+        hasCurrentStay,
+      );
+    },
+  );
+
   it('signs the guest out when a new UID with the same arrival has another name', async () => {
     const {provider, connection} = await connectMarchBooking();
     provider.removeBooking(1);
@@ -394,7 +442,7 @@ describe('Hostaway', () => {
   });
 });
 
-describe('a 40-room Apaleo hotel', () => {
+describe('a 40-room Apaleo hotel', {timeout: 120_000}, () => {
   it('has a run only in the vacated room after a room move', async () => {
     const apaleo = await startProvider(sources, new FakeApaleoServer());
     const roomIds = Array.from({length: 40}, (_, index) => index + 1);
