@@ -26,8 +26,8 @@ async function insertPropertiesWithStay(
        INSERT INTO property (host_id, connection_id, external_id, name, default_check_in_time, default_checkout_time)
        SELECT $1, $2, index, index, '15:00', '11:00' FROM generate_series(1, $3) AS index RETURNING id
      )
-     INSERT INTO device (token_hash, property_id, model, app_version, created_at)
-     SELECT id, id, 'Chromecast', '1.0.0', $4 FROM copy RETURNING property_id AS id`,
+     INSERT INTO device (token_hash, property_id, model, app_version, created_at, linked_at)
+     SELECT id, id, 'Chromecast', '1.0.0', $4, $4 FROM copy RETURNING property_id AS id`,
     [
       rental.host.id,
       rental.property.connectionId,
