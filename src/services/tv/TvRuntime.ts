@@ -40,7 +40,7 @@ export interface TvRuntime {
 
   /** Rejects when the app cannot be opened. */
   launchApp(packageName: string): Promise<void>;
-  /** Works offline, like the next three commands. They reject when storage fails. */
+  /** Works offline, like the next three commands. Each resolves before the pass that it causes. */
   checkOutNow(): Promise<void>;
   /** `checkoutAtMs` equal to the stay's `departureAtMs` restores the booking's checkout. */
   scheduleCheckout(checkoutAtMs: number): Promise<void>;
@@ -51,6 +51,7 @@ export interface TvRuntime {
   createLinkCode(): Promise<LinkCodeView>;
   requestSetupMail(email: string): Promise<void>;
 
+  /** Rejects when secure storage fails. */
   verifyPin(pin: string): Promise<PinResult>;
   previewGuestMode(): GuestModeClearing;
   setGuestMode(isEnabled: boolean): Promise<void>;

@@ -1,0 +1,13 @@
+import {isAxiosError} from 'axios';
+import type {CrashReporter} from '../../../native/CrashReporter';
+
+/** A failed request is routine for a TV, and its error holds the device token. */
+export function reportUnexpectedError(
+  crashReporter: CrashReporter,
+  error: unknown,
+  operation: string,
+): void {
+  if (!isAxiosError(error)) {
+    crashReporter.reportError(error, operation);
+  }
+}
