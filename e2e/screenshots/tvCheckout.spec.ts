@@ -1,0 +1,120 @@
+import {
+  createAppViews,
+  createClearPassView,
+  createGuestHomeState,
+  createRoomReadyState,
+  createStayView,
+  VIEW_CHECKOUT_MS,
+  VIEW_NOW_MS,
+} from '../../dev/fakes/tv/tvViewFactories';
+import type {ClearPassView, TvViewState} from '../../src/stores/TvViewState';
+import {DAY_MS, MINUTE_MS} from '../../src/utils/timeUnits';
+import {test} from '../support/TvStatePage';
+import {SUNSET_PHOTO_URI, WHITE_PHOTO_URI} from './tvPhotos';
+
+function createProgressState(clearPass: ClearPassView) {
+  return createGuestHomeState({screen: 'checkoutProgress', clearPass});
+}
+
+function createStateWithDeparture(departureAtMs: number) {
+  return createGuestHomeState({
+    stay: createStayView({departureAtMs, checkoutAtMs: departureAtMs}),
+  });
+}
+
+const everyStatusPass = createClearPassView([
+  'done',
+  'failed',
+  'done',
+  'retrying',
+  'clearing',
+  'pending',
+  'pending',
+]);
+const longPass = createClearPassView([
+  ...Array(24).fill('done'),
+  ...Array(4).fill('clearing'),
+  ...Array(12).fill('pending'),
+]);
+
+const STATES: Record<string, TvViewState> = {
+  progress: createProgressState(
+    createClearPassView([
+      'done',
+      'done',
+      'done',
+      'done',
+      'clearing',
+      'clearing',
+      'pending',
+    ]),
+  ),
+  'progress-every-status': createProgressState(everyStatusPass),
+  'progress-french': {...createProgressState(everyStatusPass), language: 'fr'},
+  'progress-40-apps': createProgressState({
+    ...longPass,
+    purpose: 'preparation',
+  }),
+  'room-ready': createRoomReadyState(),
+  'room-ready-photo': createRoomReadyState({
+    photoUri: SUNSET_PHOTO_URI,
+    lastResult: null,
+  }),
+  'room-ready-white-photo-offline': createRoomReadyState({
+    photoUri: WHITE_PHOTO_URI,
+    reminderReason: 'offline',
+  }),
+  'partial-result': createRoomReadyState({
+    unclearedItems: {appLabels: ['Hulu', 'Plex'], hasAccounts: false},
+  }),
+  'partial-result-german-40-apps': createRoomReadyState({
+    language: 'de',
+    reminderReason: 'offline',
+    unclearedItems: {
+      appLabels: createAppViews(40).map(app => app.label),
+      hasAccounts: true,
+    },
+  }),
+};
+
+for (const [name, state] of Object.entries(STATES)) {
+  test(name, async ({tv}) => {
+    await tv.render(state);
+    await tv.capture(name);
+  });
+}
+
+test('Check Out', async ({tv}) => {
+  await tv.render(createGuestHomeState());
+  await tv.select('Check out');
+  await tv.capture('check-out-options');
+  await tv.select('Check out now');
+  await tv.capture('check-out-confirmation');
+  await tv.pressBack();
+  await tv.select('Set checkout time');
+  await tv.moveFocusTo('10:30');
+  await tv.capture('check-out-times');
+});
+
+test('times of a two-week stay, in German', async ({tv}) => {
+  await tv.render({
+    ...createStateWithDeparture(VIEW_CHECKOUT_MS + 13 * DAY_MS),
+    language: 'de',
+  });
+  await tv.select('Auschecken');
+  await tv.select('Check-out-Zeit festlegen');
+  await tv.capture('check-out-times-two-weeks');
+});
+
+test('Check Out with 10 minutes left', async ({tv}) => {
+  await tv.render(createStateWithDeparture(VIEW_NOW_MS + 10 * MINUTE_MS));
+  await tv.select('Check out');
+  await tv.capture('check-out-imminent');
+});
+
+test('Start watching', async ({tv}) => {
+  await tv.render(createRoomReadyState());
+  await tv.select('Start watching');
+  await tv.moveFocusTo('I’m checking in');
+  await tv.capture('start-watching');
+});
