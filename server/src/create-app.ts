@@ -46,6 +46,11 @@ export async function createApp(
   adapter
     .getInstance()
     .addHook('onRequest', skipIgnoredBody)
+    .addHook('preClose', done => {
+      // Otherwise a request in progress leaves an idle connection, which delays the shutdown.
+      app.getHttpServer().keepAliveTimeout = 1;
+      done();
+    })
     .addHook('onResponse', (_request, reply, done) => {
       logger.logRequest(reply);
       done();

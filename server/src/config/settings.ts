@@ -67,7 +67,10 @@ function parseEnvironment<Values>(
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) =>
     value?.trim(),
   );
-  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
+  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries), {
+    error: issue =>
+      issue.input === undefined ? 'Required, but not set' : undefined,
+  });
   if (!result.success) {
     throw new Error(`Invalid settings:\n${z.prettifyError(result.error)}`);
   }

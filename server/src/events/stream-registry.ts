@@ -89,6 +89,7 @@ export class StreamRegistry implements OnModuleInit, OnModuleDestroy {
       if ('deviceId' in subscriber) {
         writeEvent(stream, {name: 'scheduleChanged'});
       } else {
+        writeEvent(stream, {name: 'alertRaised'});
         HOST_TOPICS.forEach(topic =>
           writeEvent(stream, {
             name: 'changed',

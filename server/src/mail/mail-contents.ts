@@ -19,7 +19,9 @@ export function createSetupContent(url: string): MailContent {
   return {
     subject: 'Set up Afterstay on your TV',
     heading: 'Four steps, and your TV signs guests out at checkout',
-    paragraphs: ['You need your phone, the TV and its remote.'],
+    paragraphs: [
+      'You need your phone, the TV and its remote. If the TV says "Setup incomplete", it first needs its one-time permission to sign guests out.',
+    ],
     steps: [
       'Open the Afterstay app on your phone and sign in with your e-mail address.',
       'Connect your booking system, or the calendar link of your Airbnb or Vrbo listing.',

@@ -4,7 +4,7 @@ import {DataSource} from 'typeorm';
 import {Clock} from '../clock/clock';
 import {Ticker} from '../clock/ticker';
 
-const PURGE_INTERVAL_MS = 60_000;
+const PURGE_INTERVAL_MS = 10 * 60_000;
 
 /** Each statement receives, as $1, the instant that lies `retention` before now. */
 const PURGE_RULES: {retention: DurationLike; sql: string}[] = [

@@ -104,10 +104,17 @@ it('delivers events through the replaced LISTEN connection', async () => {
   const stream = await openEventStream(server, '/events', host.token);
   await dropListenConnection();
   await server.runDueWork();
+  const {id: propertyId} = await createProperty(server, host);
 
-  await publisher.publishAlert(server.dataSource.manager, host.id);
+  await publisher.publishToPropertyHosts(
+    server.dataSource.manager,
+    [propertyId],
+    'runs',
+  );
 
-  expect(await stream.waitForEvent('alertRaised')).toEqual({});
+  await expect
+    .poll(() => stream.events)
+    .toContainEqual({name: 'changed', data: {topic: 'runs', propertyId}});
 });
 
 it.each(['/auth/session', '/account'])(

@@ -6,10 +6,15 @@ import {LinkCode} from '../../src/devices/link-code.entity';
 import {RateLimit} from '../../src/rate-limits/rate-limit.entity';
 import {Reservation} from '../../src/reservations/reservation.entity';
 import {createProperty, signInHost} from '../support/factories';
+import {
+  createSourceStay,
+  FakeBookingSource,
+} from '../support/fake-booking-source';
 import {insertDevice, insertStay} from '../support/row-factories';
 import {useTestServer} from '../support/test-server';
 
-const server = useTestServer();
+const source = new FakeBookingSource();
+const server = useTestServer(() => ({bookingSources: [source]}));
 
 async function readGuestNameAt(now: string) {
   server.clock.setNow(now);
@@ -37,6 +42,24 @@ it('removes the name of a guest 24 hours after a cancellation', async () => {
   });
 
   expect(await readGuestNameAt('2030-06-11T12:00Z')).toBeNull();
+});
+
+it('does not restore a removed name that the booking system still reports', async () => {
+  const {token} = await signInHost(server);
+  source.addAccount('key').stays = [
+    createSourceStay('2030-06-08', '2030-06-11'),
+  ];
+  const {body: connection} = await server.request('POST', '/connections', {
+    token,
+    body: {provider: 'fake', credential: {apiKey: 'key'}},
+  });
+  await readGuestNameAt('2030-06-12T11:00Z');
+
+  await server.request('POST', `/connections/${connection.id}/sync`, {token});
+
+  expect(await server.dataSource.manager.find(Reservation)).toMatchObject([
+    {guestFirstName: null},
+  ]);
 });
 
 it('deletes only the expired sign-in tokens', async () => {
