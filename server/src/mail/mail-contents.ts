@@ -18,11 +18,12 @@ export function createSignInContent(
 export function createSetupContent(url: string): MailContent {
   return {
     subject: 'Set up Afterstay on your TV',
-    heading: 'Four steps, and your TV signs guests out at checkout',
+    heading: 'Five steps, and your TV signs guests out at checkout',
     paragraphs: [
-      'You need your phone, the TV and its remote. If the TV says "Setup incomplete", it first needs its one-time permission to sign guests out.',
+      'You need your phone, the TV and its remote, and once a computer with Google’s adb tool. Some TVs, Fire TV among them, refuse step 1 and can only remind guests to sign out.',
     ],
     steps: [
+      'Allow Afterstay to sign guests out. While the TV has no account on it (a TV in use needs a factory reset first), switch on its debugging option, connect with adb and run: adb shell dpm set-device-owner app.afterstay.tv/app.afterstay.owner.AdminReceiver',
       'Open the Afterstay app on your phone and sign in with your e-mail address.',
       'Connect your booking system, or the calendar link of your Airbnb or Vrbo listing.',
       'On the TV, choose Set up. A QR code appears after the short demo.',
