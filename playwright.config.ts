@@ -33,7 +33,8 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'Europe/Lisbon',
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath},
+    // Without a GPU, plain software rendering is much cheaper than an emulated GPU.
+    launchOptions: {executablePath, args: ['--disable-gpu']},
   },
   webServer: {
     command: `vite build ${viteOptions} && vite preview ${viteOptions} --port ${previewPort}`,

@@ -1,6 +1,5 @@
 import {getProperty, listRuns, unlinkDevice} from '../src/api/generated';
 import {CHECKOUT_TIME, expect, test} from './support/fixtures';
-import {sendWebhook} from './support/sendWebhook';
 import {ADMIN_PIN} from './support/TestHost';
 
 const HOTEL_ROOM_COUNT = 40;
@@ -24,25 +23,25 @@ test('a room move in a 40-room Apaleo hotel signs out only the vacated room', as
     });
   }
   const connection = await host.connectProvider(apaleo);
-  const [vacatedTv, neighbourTv, newRoomTv] = [
+  const [vacatedTv, neighborTv, newRoomTv] = [
     await openTv(),
     await openTv(),
     await openTv(),
   ];
   await host.linkTv(vacatedTv, (await host.findProperty('Room 101')).id);
-  await host.linkTv(neighbourTv, (await host.findProperty('Room 102')).id);
+  await host.linkTv(neighborTv, (await host.findProperty('Room 102')).id);
   await host.linkTv(newRoomTv, (await host.findProperty('Room 140')).id);
   await expect(vacatedTv.getText('Welcome, Ana')).toBeVisible();
   await vacatedTv.signInGuest();
-  await neighbourTv.signInGuest();
+  await neighborTv.signInGuest();
 
   apaleo.updateBooking(101, {unitId: 140});
-  await sendWebhook(connection.webhookUrl!);
+  await host.syncConnection(connection.id);
 
   await expect(vacatedTv.getText('Room ready')).toBeVisible();
   await expect(newRoomTv.getText('Welcome, Ana')).toBeVisible();
   expect(await vacatedTv.listSignIns()).toEqual([]);
-  expect(await neighbourTv.listSignIns()).toContain('Netflix');
+  expect(await neighborTv.listSignIns()).toContain('Netflix');
   const {data: runs} = await listRuns({client: host.client});
   expect(runs.items.map(run => run.propertyName)).not.toContain('Room 102');
 });

@@ -49,7 +49,12 @@ export class TestHost {
   }
 
   async syncConnection(id: string) {
-    await syncConnection({client: this.client, path: {id}});
+    // Unlike the apps' XMLHttpRequest adapter, Node's labels an empty body as a form.
+    await syncConnection({
+      client: this.client,
+      path: {id},
+      headers: {'Content-Type': false},
+    });
   }
 
   async findProperty(name: string) {

@@ -7,6 +7,8 @@ import {DevServerClient} from '../../dev/DevServerClient';
 const START_TIMEOUT_MS = 90_000;
 
 interface TestServerOptions {
+  /** The server recreates this database when it starts. */
+  databaseName: string;
   hasSeed: boolean;
   /** Origins of the local provider servers, by provider id. */
   providerBaseUrls: Record<string, string>;
@@ -25,7 +27,11 @@ export class TestServer {
     this.dev = new DevServerClient(url);
   }
 
-  static async start({hasSeed, providerBaseUrls}: TestServerOptions) {
+  static async start({
+    databaseName,
+    hasSeed,
+    providerBaseUrls,
+  }: TestServerOptions) {
     const port = await getPort();
     const child = spawn(
       process.execPath,
@@ -36,7 +42,7 @@ export class TestServer {
         env: {
           ...process.env,
           PORT: String(port),
-          DEV_DATABASE_NAME: `afterstay_e2e_${port}`,
+          DEV_DATABASE_NAME: databaseName,
           PROVIDER_BASE_URLS: JSON.stringify(providerBaseUrls),
           ...(!hasSeed && {DEV_SEED: 'none'}),
         },

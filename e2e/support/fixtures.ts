@@ -76,8 +76,13 @@ export const test = baseTest.extend<Fixtures>({
   hostaway: provideProvider(FakeHostawayServer),
   apaleo: provideProvider(FakeApaleoServer),
 
-  server: async ({hasSeed, hostaway, apaleo}, provide) => {
+  server: async (
+    {baseURL, hasSeed, hostaway, apaleo},
+    provide,
+    {parallelIndex},
+  ) => {
     const server = await TestServer.start({
+      databaseName: `afterstay_e2e_${new URL(baseURL!).port}_${parallelIndex}`,
       hasSeed,
       providerBaseUrls: {hostaway: hostaway.origin, apaleo: apaleo.origin},
     });
