@@ -16,6 +16,8 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   icon?: IconName;
   isCompact?: boolean;
+  /** Shows only the icon; a screen reader still says the label. */
+  isLabelHidden?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -29,6 +31,7 @@ export function Button({
   variant = 'primary',
   icon,
   isCompact = false,
+  isLabelHidden = false,
   isLoading = false,
   isDisabled = false,
   style,
@@ -52,13 +55,15 @@ export function Button({
       <View style={[styles.content, isCompact && styles.compactContent]}>
         {isLoading && <Spinner color={color} />}
         {icon && !isLoading && <Icon name={icon} color={color} />}
-        <AppText
-          size={isCompact ? 'small' : 'body'}
-          weight="semiBold"
-          isCentered
-          style={[styles.label, {color}]}>
-          {label}
-        </AppText>
+        {!isLabelHidden && (
+          <AppText
+            size={isCompact ? 'small' : 'body'}
+            weight="semiBold"
+            isCentered
+            style={[styles.label, {color}]}>
+            {label}
+          </AppText>
+        )}
       </View>
     </TouchableRipple>
   );
@@ -74,13 +79,14 @@ function getLabelColor(variant: ButtonVariant, colors: ThemeColors): string {
   }[variant];
 }
 
-const createStyles = ({colors, spacing, radii}: Theme) =>
+const createStyles = ({isDark, colors, spacing, radii}: Theme) =>
   StyleSheet.create({
     button: {justifyContent: 'center', borderRadius: radii.lg},
     primary: {backgroundColor: colors.accent.button},
     secondary: {
-      backgroundColor: colors.surface.raised,
-      borderColor: colors.ui.border,
+      // A gray fill reads as disabled on a light background.
+      backgroundColor: isDark ? colors.surface.raised : colors.surface.card,
+      borderColor: colors.tones.neutral.border,
       borderWidth: 1,
     },
     selected: {

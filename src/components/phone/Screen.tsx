@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useRefreshControl} from '../../hooks/phone/useRefreshControl';
@@ -8,6 +8,10 @@ import {useStyles} from '../../themes/ThemeContext';
 import {AppText} from '../AppText';
 import {IconButton, type IconButtonProps} from './IconButton';
 import {ScreenFrame} from './ScreenFrame';
+
+/** A longer title is set smaller, so that it leaves room for the content. */
+const MAX_LARGE_TITLE_LENGTH = 26;
+const TITLE_SCROLL_OFFSET_DP = 36;
 
 interface ScreenProps {
   title?: string;
@@ -35,25 +39,39 @@ export function Screen({
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const refreshControl = useRefreshControl(onRefresh);
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <ScreenFrame>
-      <View style={styles.toolbar}>
+      <View style={[styles.toolbar, isScrolled && styles.scrolledToolbar]}>
         <IconButton
           icon={exit === 'back' ? 'arrow-left' : 'close'}
           label={t(`actions.${exit}`)}
           onPress={() => navigation.goBack()}
         />
+        <AppText
+          aria-hidden
+          weight="semiBold"
+          numberOfLines={1}
+          style={styles.toolbarTitle}>
+          {isScrolled && title}
+        </AppText>
         {action && <IconButton {...action} />}
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        onScroll={event =>
+          setIsScrolled(
+            event.nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET_DP,
+          )
+        }
+        scrollEventThrottle={16}
         contentContainerStyle={styles.content}>
         {title ? (
           <View style={styles.titles}>
             <AppText
               accessibilityRole="header"
-              size="heading"
+              size={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'heading'}
               weight="extraBold">
               {title}
             </AppText>
@@ -71,13 +89,18 @@ export function Screen({
   );
 }
 
-const createStyles = ({spacing}: Theme) =>
+const createStyles = ({colors, spacing}: Theme) =>
   StyleSheet.create({
     toolbar: {
       flexDirection: 'row',
-      justifyContent: 'space-between',
+      alignItems: 'center',
+      gap: spacing.xs,
       padding: spacing.xs,
+      borderBottomWidth: 1,
+      borderBottomColor: 'transparent',
     },
+    scrolledToolbar: {borderBottomColor: colors.ui.border},
+    toolbarTitle: {flex: 1},
     content: {
       flexGrow: 1,
       gap: spacing.lg,

@@ -1,11 +1,14 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Theme} from '../../themes/Theme';
 import {useStyles} from '../../themes/ThemeContext';
 import {AppText} from '../AppText';
 import {Button, type ButtonProps} from './Button';
 import {TOUCH_TARGET_DP} from './metrics';
 import {ScreenFrame} from './ScreenFrame';
+
+/** Below this width, at normal text size, the action's label does not fit beside the title. */
+const MIN_LABELED_ACTION_WIDTH_DP = 360;
 
 interface TabScreenProps {
   title: string;
@@ -21,6 +24,7 @@ export function TabScreen({
   children,
 }: TabScreenProps): ReactElement {
   const styles = useStyles(createStyles);
+  const {width, fontScale} = useWindowDimensions();
   return (
     <ScreenFrame>
       <View style={styles.header}>
@@ -31,7 +35,14 @@ export function TabScreen({
           style={styles.title}>
           {title}
         </AppText>
-        {action && <Button {...action} isCompact style={styles.action} />}
+        {action && (
+          <Button
+            {...action}
+            isCompact
+            isLabelHidden={width / fontScale < MIN_LABELED_ACTION_WIDTH_DP}
+            style={styles.action}
+          />
+        )}
       </View>
       {children}
     </ScreenFrame>

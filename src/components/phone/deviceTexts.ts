@@ -22,7 +22,7 @@ export function describeLastRun(
 ): string {
   return lastRun
     ? t(`device.lastRun.${lastRun.result}`, {
-        time: time.formatInstant(lastRun.at),
+        time: time.formatInlineInstant(lastRun.at),
       })
     : t('device.noRun');
 }

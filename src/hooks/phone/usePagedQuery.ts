@@ -20,6 +20,7 @@ export function usePagedQuery<Item extends {id: string}>(
     cursor: string | undefined,
     signal: AbortSignal,
   ) => Promise<{data: Page<Item>}>,
+  refetchIntervalMs?: number,
 ): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey,
@@ -27,6 +28,7 @@ export function usePagedQuery<Item extends {id: string}>(
       (await fetchPage(pageParam, signal)).data,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
+    refetchInterval: refetchIntervalMs,
     select: flattenPages<Item>,
     // The rows stay while the next search loads.
     placeholderData: keepPreviousData,

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../utils/timeUnits';
-import {toLocalDateTime} from '../../utils/timeFormat';
+import {getDayOffset, toLocalDateTime} from '../../utils/timeFormat';
 import {useNow} from '../useNow';
 import {useTimeFormatter, type TimeFormatter} from '../useTimeFormatter';
 import {useDependencies} from './usePhoneRuntime';
@@ -12,6 +12,8 @@ export interface PropertyTime extends TimeFormatter {
   zoneNote: string | null;
   /** `Today 11:00`, from an ISO instant. */
   formatInstant(instant: string): string;
+  /** `today 11:00`: as `formatInstant`, for the middle of a sentence. */
+  formatInlineInstant(instant: string): string;
   /** `5 min ago`, from an ISO instant. */
   formatAge(instant: string): string;
 }
@@ -35,6 +37,15 @@ export function usePropertyTime(timeZone: string | null): PropertyTime {
     zoneNote: isPhoneTime ? null : t('property.zoneTime', {city}),
     formatInstant: instant =>
       formatter.formatRelativeDayAndTime(Date.parse(instant), nowMs),
+    formatInlineInstant(instant) {
+      const instantMs = Date.parse(instant);
+      const text = formatter.formatRelativeDayAndTime(instantMs, nowMs);
+      const startsWithWeekday =
+        Math.abs(getDayOffset(instantMs, nowMs, formatter.format)) > 1;
+      return startsWithWeekday
+        ? text
+        : text.charAt(0).toLowerCase() + text.slice(1);
+    },
     formatAge(instant) {
       const ageMs = nowMs - Date.parse(instant);
       if (ageMs < MINUTE_MS) {

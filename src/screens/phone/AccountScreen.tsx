@@ -22,8 +22,8 @@ export function AccountScreen(): ReactElement {
   const {t} = useTranslation('host');
   const styles = useStyles(createStyles);
   const client = useApiClient();
-  const {appVersion, openAppSettings} = useDependencies();
-  const areNotificationsAllowed = useNotificationPermission();
+  const {appVersion} = useDependencies();
+  const notifications = useNotificationPermission();
   const account = useQuery({
     queryKey: queryKeys.account,
     queryFn: async () => (await getAccount({client})).data,
@@ -44,14 +44,14 @@ export function AccountScreen(): ReactElement {
         <Section title={t('account.preferences')}>
           <LanguageRow />
           <ListRow
-            icon={areNotificationsAllowed ? 'bell-outline' : 'bell-off-outline'}
+            icon={notifications.isGranted ? 'bell-outline' : 'bell-off-outline'}
             title={t('account.notifications')}
             subtitle={t(
-              areNotificationsAllowed
+              notifications.isGranted
                 ? 'account.notificationsOn'
                 : 'account.notificationsOff',
             )}
-            onPress={openAppSettings}
+            onPress={notifications.openSettings}
           />
         </Section>
         <Section>

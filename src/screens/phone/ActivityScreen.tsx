@@ -6,9 +6,12 @@ import {listRuns, type RunSummary} from '../../api/generated';
 import {Card} from '../../components/Card';
 import type {IconName} from '../../components/Icon';
 import {EmptyState} from '../../components/phone/EmptyState';
-import {ListRow} from '../../components/phone/ListRow';
 import {PagedList} from '../../components/phone/PagedList';
 import {getRunStatus} from '../../components/phone/statuses';
+import {
+  SummaryItem,
+  type SummaryDetail,
+} from '../../components/phone/SummaryItem';
 import {TabScreen} from '../../components/phone/TabScreen';
 import {usePagedQuery} from '../../hooks/phone/usePagedQuery';
 import {useApiClient} from '../../hooks/phone/usePhoneRuntime';
@@ -20,8 +23,8 @@ import type {Theme} from '../../themes/Theme';
 import {useStyles} from '../../themes/ThemeContext';
 
 const TRIGGER_ICONS: Record<RunSummary['trigger'], IconName> = {
-  schedule: 'calendar-clock',
-  guest: 'account-arrow-right',
+  schedule: 'calendar-check-outline',
+  guest: 'account-outline',
   host: 'cellphone',
 };
 
@@ -55,26 +58,37 @@ function RunCard({run}: {run: RunSummary}): ReactElement {
   const styles = useStyles(createStyles);
   const navigation = useNavigation<PhoneNavigation>();
   const time = usePropertyTime(run.timeZone);
-  const lines = [
-    joinDetails([
-      time.formatInstant(run.startedAt),
-      time.zoneNote,
-      t(`run.trigger.${run.trigger}`),
-    ]),
-    run.failedAppCount > 0 && t('run.failedApps', {count: run.failedAppCount}),
-    run.reportedDeviceCount < run.deviceCount &&
-      t('activity.reported', {
+
+  const details: SummaryDetail[] = [
+    {
+      icon: 'clock-outline',
+      text: joinDetails([time.formatInstant(run.startedAt), time.zoneNote]),
+    },
+    {icon: TRIGGER_ICONS[run.trigger], text: t(`run.trigger.${run.trigger}`)},
+  ];
+  if (run.failedAppCount > 0) {
+    details.push({
+      icon: 'alert-circle-outline',
+      tone: 'warning',
+      text: t('run.failedApps', {count: run.failedAppCount}),
+    });
+  }
+  if (run.reportedDeviceCount < run.deviceCount) {
+    details.push({
+      icon: 'television',
+      text: t('activity.reported', {
         reported: run.reportedDeviceCount,
         total: run.deviceCount,
       }),
-  ];
+    });
+  }
+
   return (
     <Card style={styles.card}>
-      <ListRow
-        icon={TRIGGER_ICONS[run.trigger]}
+      <SummaryItem
         title={getRunTitle(run)}
-        subtitle={lines.filter(Boolean).join('\n')}
         status={getRunStatus(run, t)}
+        details={details}
         onPress={() => navigation.navigate('RunDetail', {runId: run.id})}
       />
     </Card>

@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {focusManager} from '@tanstack/react-query';
+import {act, screen} from '@testing-library/react-native';
 import {createPhone} from '../../support/createPhone';
 import {buildPage, buildProperty} from '../../support/hostFactories';
 import {
@@ -19,6 +20,11 @@ async function openAccount(phone = createPhone()) {
 async function chooseGerman() {
   await press(/^Language/);
   await press('Deutsch', 'radio');
+}
+
+async function returnFromBackground() {
+  await act(async () => focusManager.setFocused(false));
+  await act(async () => focusManager.setFocused(true));
 }
 
 describe('language', () => {
@@ -64,6 +70,28 @@ it('opens the system settings when notifications are off', async () => {
   await press(/^Notifications, Off/);
 
   expect(phone.openAppSettings).toHaveBeenCalledTimes(1);
+});
+
+it('shows that notifications were turned on in the system settings', async () => {
+  const phone = createPhone();
+  phone.notifier.isPermissionGranted = false;
+  await openAccount(phone);
+  await press(/^Notifications, Off/);
+
+  phone.notifier.isPermissionGranted = true;
+  await returnFromBackground();
+
+  expect(await screen.findByText(/^On\. Alerts/)).toBeOnTheScreen();
+});
+
+it('does not ask for notifications again at each return to the app', async () => {
+  const phone = createPhone();
+  const requestPermission = jest.spyOn(phone.notifier, 'requestPermission');
+  await openAccount(phone);
+
+  await returnFromBackground();
+
+  expect(requestPermission).toHaveBeenCalledTimes(1);
 });
 
 describe('signing out', () => {

@@ -69,7 +69,7 @@ describe('the list', () => {
 
     expect(
       screen.getByRole('button', {
-        name: 'Harbour House, Ready, Today 09:00 · Scheduled checkout',
+        name: 'Harbour House, Ready, Today 09:00, Scheduled checkout',
       }),
     ).toBeOnTheScreen();
   });

@@ -50,7 +50,7 @@ it('shows a property with its status, TV count and next checkout', async () => {
 
   expect(
     screen.getByRole('button', {
-      name: 'Harbour House, Occupied, 3 TVs, Today 11:00 · 1 h 19 min',
+      name: 'Harbour House, Occupied, 3 TVs, Today 11:00, 1 h 19 min',
     }),
   ).toBeOnTheScreen();
 });
@@ -170,6 +170,18 @@ describe('updates', () => {
 
     expect(
       screen.getByRole('button', {name: /^Harbour House, Ready/}),
+    ).toBeOnTheScreen();
+  });
+
+  it('notices within a minute that a TV has gone offline', async () => {
+    const property = buildProperty();
+    await renderPhoneApp(createPhoneWithProperties([property]));
+
+    property.problems = ['deviceOffline'];
+    await advanceTime(61_000);
+
+    expect(
+      screen.getByRole('button', {name: /^Harbour House, Offline/}),
     ).toBeOnTheScreen();
   });
 

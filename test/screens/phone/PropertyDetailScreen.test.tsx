@@ -33,7 +33,7 @@ it('shows the current guest and the checkout', async () => {
   await openProperty();
 
   expect(screen.getByText('Ana')).toBeOnTheScreen();
-  expect(screen.getByText('Checkout Today 11:00')).toBeOnTheScreen();
+  expect(screen.getByText('Checkout today 11:00')).toBeOnTheScreen();
 });
 
 it('counts down each minute', async () => {
@@ -53,7 +53,7 @@ it('says when the guest chose an earlier checkout', async () => {
 
   expect(
     screen.getByText(
-      'The guest chose this time. The booking ends Today 11:00.',
+      'The guest chose this time. The booking ends today 11:00.',
     ),
   ).toBeOnTheScreen();
 });

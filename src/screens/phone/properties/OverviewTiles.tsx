@@ -57,6 +57,8 @@ function Tile({
       <AppText
         size="title"
         weight="bold"
+        numberOfLines={1}
+        adjustsFontSizeToFit
         tone={isWarning ? 'warning' : undefined}>
         {value}
       </AppText>
@@ -69,8 +71,8 @@ function Tile({
 
 const createStyles = ({colors, spacing}: Theme) =>
   StyleSheet.create({
-    tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-    tile: {flexGrow: 1, gap: 2, padding: spacing.md},
+    tiles: {flexDirection: 'row', gap: spacing.sm},
+    tile: {flexGrow: 1, flexShrink: 1, gap: 2, padding: spacing.md},
     warningTile: {
       backgroundColor: colors.tones.warning.fill,
       borderColor: colors.tones.warning.border,

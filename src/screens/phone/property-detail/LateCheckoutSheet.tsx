@@ -42,7 +42,9 @@ export function LateCheckoutSheet({
   const save = useCommand(async client => {
     const checkoutAt = checkout.toJSDate().toISOString();
     await setLateCheckout({client, path: {id: stay.id}, body: {checkoutAt}});
-    showToast(t('lateCheckout.saved', {time: time.formatInstant(checkoutAt)}));
+    showToast(
+      t('lateCheckout.saved', {time: time.formatInlineInstant(checkoutAt)}),
+    );
     onClose();
   });
 

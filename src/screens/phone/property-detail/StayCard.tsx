@@ -62,13 +62,13 @@ function CurrentStay({
         {stay.guestFirstName ?? t('stay.guest')}
       </AppText>
       <AppText>
-        {t('stay.checkout', {time: time.formatInstant(stay.checkoutAt)})}
+        {t('stay.checkout', {time: time.formatInlineInstant(stay.checkoutAt)})}
       </AppText>
       {(isBeforeDeparture || stay.hasLateCheckout) && (
         <AppText size="small" tone="neutral">
           {isBeforeDeparture
             ? t('stay.guestChoseEarlier', {
-                time: time.formatInstant(stay.departureAt),
+                time: time.formatInlineInstant(stay.departureAt),
               })
             : t('stay.hasLateCheckout')}
         </AppText>
@@ -88,7 +88,7 @@ function Vacancy({property, time}: PropertySectionProps): ReactElement {
       <AppText tone="neutral">
         {nextStay
           ? t('stay.nextArrival', {
-              time: time.formatInstant(nextStay.arrivalAt),
+              time: time.formatInlineInstant(nextStay.arrivalAt),
             })
           : t('properties.noUpcomingStays')}
       </AppText>

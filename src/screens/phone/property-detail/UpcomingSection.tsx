@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {Reservation} from '../../../api/generated';
 import {AppText} from '../../../components/AppText';
 import {ListRow} from '../../../components/phone/ListRow';
 import {Section} from '../../../components/phone/Section';
 import type {PropertyTime} from '../../../hooks/phone/usePropertyTime';
 import type {PhoneNavigation} from '../../../navigation/PhoneRoutes';
-import {joinDetails} from '../../../services/phone/DisplayNames';
 import {toLocalDateTime} from '../../../utils/timeFormat';
 import type {PropertySectionProps} from './PropertySectionProps';
 
@@ -27,10 +27,12 @@ export function UpcomingSection({
           key={stay.id}
           leading={<CalendarDay instant={stay.arrivalAt} time={time} />}
           title={stay.guestFirstName ?? t('stay.guest')}
-          subtitle={joinDetails([
-            `${time.formatInstant(stay.arrivalAt)} – ${time.formatInstant(stay.checkoutAt)}`,
-            stay.isManual && t('stay.manual'),
-          ])}
+          subtitle={formatPeriod(stay, time)}
+          status={
+            stay.isManual
+              ? {label: t('stay.manual'), icon: 'pencil', tone: 'neutral'}
+              : undefined
+          }
           onPress={stay.isManual ? () => openManualStay(stay.id) : undefined}
         />
       ))}
@@ -43,6 +45,13 @@ export function UpcomingSection({
       />
     </Section>
   );
+}
+
+/** No-break spaces make a long period wrap at its dash. */
+function formatPeriod(stay: Reservation, time: PropertyTime): string {
+  return [stay.arrivalAt, stay.checkoutAt]
+    .map(instant => time.formatInstant(instant).replace(/ /g, '\u00a0'))
+    .join(' – ');
 }
 
 function CalendarDay({

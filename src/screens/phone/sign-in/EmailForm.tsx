@@ -42,6 +42,7 @@ export function EmailForm({
           name="email"
           label={t('signIn.email')}
           icon="email"
+          placeholder={t('signIn.emailExample')}
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"
