@@ -73,8 +73,9 @@ export function TvNavigator(): ReactElement {
 }
 
 /** A new key closes Admin: the TV was linked or unlinked, or a checkout began. */
-function getAdminKey({property, screen}: TvViewState): string {
+function getAdminKey({admin, property, screen}: TvViewState): string {
   return JSON.stringify([
+    admin.hasPin,
     property?.name,
     property?.roomLabel,
     screen === 'checkoutProgress',

@@ -8,6 +8,7 @@ import {BANNER_FONT, drawBanner} from './drawBanner';
 import {KeyboardRemoteControl} from './KeyboardRemoteControl';
 import {PreviewFocusGuide} from './PreviewFocusGuide';
 import {PreviewPressable} from './PreviewPressable';
+import {restoreFocusAfterModals} from './restoreFocusAfterModals';
 
 declare global {
   interface Window {
@@ -33,7 +34,9 @@ window.renderTvState = async (state, hasBanners) => {
   window.fakeTvRuntime = new FakeTvRuntime(
     hasBanners ? addBanners(state) : state,
   );
-  createRoot(document.getElementById('root') as HTMLElement).render(
+  const root = document.getElementById('root') as HTMLElement;
+  restoreFocusAfterModals(root);
+  createRoot(root).render(
     <TvApp
       runtime={window.fakeTvRuntime}
       input={{

@@ -105,11 +105,11 @@ const createStyles = ({spacing}: Theme) =>
       padding: spacing.lg + spacing.xs,
     },
     content: {
-      height: 272,
+      height: 280,
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.sm,
     },
-    code: {letterSpacing: 4},
+    code: {marginTop: spacing.xs, letterSpacing: 4},
     countdown: {marginTop: -spacing.xs, fontVariant: ['tabular-nums']},
   });

@@ -11,7 +11,7 @@ import type {Theme} from '../../themes/Theme';
 import {useStyles} from '../../themes/ThemeContext';
 import {AppText} from '../AppText';
 import {IconBadge} from '../IconBadge';
-import {SCREEN_MARGIN_Y_DP} from './tvConstants';
+import {SCREEN_MARGIN_X_DP, SCREEN_MARGIN_Y_DP} from './tvConstants';
 
 const TOAST_DURATION_MS = 6_000;
 
@@ -49,12 +49,13 @@ const createStyles = ({colors, radii, spacing}: Theme) =>
   StyleSheet.create({
     toast: {
       position: 'absolute',
-      top: SCREEN_MARGIN_Y_DP,
-      alignSelf: 'center',
+      // It covers the whole header.
+      top: SCREEN_MARGIN_Y_DP - spacing.md,
+      left: SCREEN_MARGIN_X_DP - spacing.md,
+      right: SCREEN_MARGIN_X_DP - spacing.md,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
-      maxWidth: 720,
       padding: spacing.sm,
       paddingRight: spacing.xl,
       borderRadius: radii.full,

@@ -129,6 +129,16 @@ describe('setup by e-mail', () => {
     expect(requestSetupMail).not.toHaveBeenCalled();
   });
 
+  it('keeps the address when the dialog is closed and opened again', async () => {
+    await openSetup();
+    await requestMail('host@');
+
+    await press('Cancel');
+    await press('Request setup by e-mail');
+
+    expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('host@');
+  });
+
   it('keeps the address after a failure', async () => {
     const {runtime} = await openSetup();
     runtime.isFailing = true;

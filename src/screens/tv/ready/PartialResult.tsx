@@ -8,7 +8,7 @@ import type {UnclearedItemsView} from '../../../stores/TvViewState';
 import type {Theme} from '../../../themes/Theme';
 import {useStyles} from '../../../themes/ThemeContext';
 
-const MAX_NAMED_APP_COUNT = 8;
+const MAX_NAMED_APP_COUNT = 6;
 
 /** Names what may still be signed in, in place of "Room ready" (rule 16). */
 export function PartialResult({

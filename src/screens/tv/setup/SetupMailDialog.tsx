@@ -13,11 +13,20 @@ import {EmailField} from './EmailField';
 
 type MailFailure = 'invalidInput' | 'rateLimited' | 'unreachable';
 
-export function SetupMailDialog({onClose}: {onClose(): void}): ReactElement {
+interface SetupMailDialogProps {
+  email: string;
+  onChangeEmail(email: string): void;
+  onClose(): void;
+}
+
+export function SetupMailDialog({
+  email,
+  onChangeEmail,
+  onClose,
+}: SetupMailDialogProps): ReactElement {
   const {t} = useTranslation('tv');
   const runtime = useTvRuntime();
   const runCommand = useCommand();
-  const [email, setEmail] = useState('');
   const [status, setStatus] = useState<'editing' | 'sending' | 'sent'>(
     'editing',
   );
@@ -73,7 +82,7 @@ export function SetupMailDialog({onClose}: {onClose(): void}): ReactElement {
           <EmailField
             value={email}
             error={failure && t(`setupMail.failures.${failure}`)}
-            onChangeText={setEmail}
+            onChangeText={onChangeEmail}
             onSubmit={() => runCommand(sendMail)}
           />
         </DialogCard>

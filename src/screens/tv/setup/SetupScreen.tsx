@@ -17,15 +17,13 @@ export function SetupScreen(): ReactElement {
   const styles = useStyles(createStyles);
   const navigation = useTvNavigation();
   const [isMailDialogOpen, setIsMailDialogOpen] = useState(false);
+  // Kept here, so that closing the dialog does not lose an address typed with a remote.
+  const [email, setEmail] = useState('');
   return (
     <ScreenFrame>
       <View style={styles.content}>
         <View style={styles.instructions}>
-          <AppText
-            role="heading"
-            size="display"
-            weight="extraBold"
-            style={styles.title}>
+          <AppText role="heading" size="display" weight="extraBold">
             {t('setup.title')}
           </AppText>
           <AppText tone="neutral" style={styles.message}>
@@ -58,7 +56,11 @@ export function SetupScreen(): ReactElement {
         <LinkCodeCard />
       </View>
       {isMailDialogOpen && (
-        <SetupMailDialog onClose={() => setIsMailDialogOpen(false)} />
+        <SetupMailDialog
+          email={email}
+          onChangeEmail={setEmail}
+          onClose={() => setIsMailDialogOpen(false)}
+        />
       )}
     </ScreenFrame>
   );
@@ -73,7 +75,6 @@ const createStyles = ({colors, radii, spacing}: Theme) =>
       gap: spacing.xxl,
     },
     instructions: {flex: 1, gap: spacing.md},
-    title: {maxWidth: 480},
     message: {marginBottom: spacing.sm},
     step: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
     stepNumber: {
