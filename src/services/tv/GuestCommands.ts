@@ -6,6 +6,7 @@ import type {
 import type {WatchingChoice} from '../../stores/TvViewState';
 import type {Reconciler} from './Reconciler';
 import {createActiveStay, endStayLocally} from './rules/activeStay';
+import {queueOverride} from './rules/queueOverride';
 import {
   findResumableStay,
   getWatchingChoices,
@@ -136,34 +137,11 @@ export class GuestCommands {
     checkoutAtMs: number | null,
   ): Promise<void> {
     const {stateStore, createUuid} = this.context;
-    const {record, uploads} = stateStore.getState();
-    const id = createUuid();
-    // The server orders overrides by this time, so no two may share it.
-    const requestedAtMs = Math.max(
-      stateStore.readClock().nowMs,
-      ...record.localOverrides.map(override => override.requestedAtMs + 1),
+    const {nowMs} = stateStore.readClock();
+    const request = {id: createUuid(), stay, source, checkoutAtMs};
+    await stateStore.updateState(
+      queueOverride(stateStore.getState(), request, nowMs),
     );
-    const override: LocalOverride = {
-      uploadId: id,
-      stayId: stay.id,
-      source,
-      requestedAtMs,
-      checkoutAtMs: checkoutAtMs ?? requestedAtMs,
-      previousCheckoutAtMs: stay.checkoutAtMs,
-      previousDepartureAtMs: stay.departureAtMs,
-    };
-    const body = {
-      id,
-      stayId: stay.id,
-      source,
-      requestedAt: new Date(requestedAtMs).toISOString(),
-      checkoutAt:
-        checkoutAtMs === null ? null : new Date(checkoutAtMs).toISOString(),
-    };
-    await stateStore.updateState({
-      record: {...record, localOverrides: [...record.localOverrides, override]},
-      uploads: [...uploads, {id, type: 'override', body}],
-    });
     this.startReconciliation();
   }
 

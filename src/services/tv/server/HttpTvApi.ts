@@ -19,7 +19,15 @@ import {
 import type {TvDependencies} from '../../../native/tv/TvDependencies';
 import type {Upload} from '../../../stores/StoredTvState';
 import {StoredValue} from '../../../stores/StoredValue';
-import type {Registration, TvApi} from './TvApi';
+import {SECOND_MS} from '../../../utils/timeUnits';
+import {
+  RegistrationDeferredError,
+  type Registration,
+  type TvApi,
+} from './TvApi';
+
+/** Without it, a server that refuses every token would get registrations without pause. */
+const MIN_REGISTRATION_INTERVAL_MS = 15 * SECOND_MS;
 
 const registrationSchema = z.object({
   version: z.literal(1),
@@ -35,6 +43,7 @@ export class HttpTvApi implements TvApi {
   private readonly mutex = new Mutex();
   private registration: Registration | null = null;
   private refusedToken: string | null = null;
+  private registeredAtElapsedMs = -Infinity;
 
   constructor(
     private readonly dependencies: TvDependencies,
@@ -113,11 +122,17 @@ export class HttpTvApi implements TvApi {
   }
 
   private async registerDevice(): Promise<Registration> {
-    const {deviceModel, appVersion} = this.dependencies;
+    const {deviceModel, appVersion, system} = this.dependencies;
+    const intervalMs =
+      system.getElapsedRealtimeMs() - this.registeredAtElapsedMs;
+    if (intervalMs < MIN_REGISTRATION_INTERVAL_MS) {
+      throw new RegistrationDeferredError();
+    }
     const {data} = await registerDevice({
       client: this.client,
       body: {model: deviceModel, appVersion},
     });
+    this.registeredAtElapsedMs = system.getElapsedRealtimeMs();
     const registration = {id: data.id, deviceToken: data.deviceToken};
     await this.storedRegistration.writeValue({version: 1, ...registration});
     return registration;

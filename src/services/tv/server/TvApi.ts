@@ -11,6 +11,9 @@ export interface Registration {
   deviceToken: string;
 }
 
+/** The TV has no valid registration, and registered too recently to do so again. */
+export class RegistrationDeferredError extends Error {}
+
 /** The server's routes for a TV. Each call registers the TV first if it has no registration. */
 export interface TvApi {
   getRegistration(): Promise<Registration>;

@@ -1,5 +1,6 @@
 import {isAxiosError} from 'axios';
 import type {CrashReporter} from '../../../native/CrashReporter';
+import {RegistrationDeferredError} from './TvApi';
 
 /** A failed request is routine for a TV, and its error holds the device token. */
 export function reportUnexpectedError(
@@ -7,7 +8,7 @@ export function reportUnexpectedError(
   error: unknown,
   operation: string,
 ): void {
-  if (!isAxiosError(error)) {
+  if (!isAxiosError(error) && !(error instanceof RegistrationDeferredError)) {
     crashReporter.reportError(error, operation);
   }
 }
