@@ -39,7 +39,7 @@ test('the arrow keys reach every control of Guest Home', async ({tv}) => {
 test('the arrow keys reach every control of the setup screen', async ({tv}) => {
   await tv.render(createUnlinkedState());
   await tv.select('Set up');
-  await tv.select('Skip demo');
+  await expect(tv.page.getByTestId('link-code')).toBeVisible();
 
   await expectEveryControlReachable(tv);
 });
