@@ -26,16 +26,14 @@ export class GuestCommands {
 
   async launchApp(packageName: string): Promise<void> {
     const {stateStore, statusStore, appLauncher} = this.context;
-    const {pass, isWaiting} = statusStore.getState();
-    if (
-      pass ||
-      isWaiting ||
-      this.reconciler.findNextAction()?.type === 'runPass'
-    ) {
-      // The screen was out of date, and the app may hold an earlier guest's sign-in.
-      return this.reconciler.reconcileDeviceState();
-    }
+    const isScreenOutdated =
+      statusStore.getState().pass !== null ||
+      this.reconciler.findNextAction()?.type === 'runPass';
     await this.reconciler.reconcileDeviceState();
+    // Until a due pass has ended, the app may hold an earlier guest's sign-in.
+    if (isScreenOutdated || statusStore.getState().isWaiting) {
+      return;
+    }
     const {activeStay} = stateStore.getState().record;
     await stateStore.updateRecord(
       activeStay && stateStore.getTimeline().isManaged

@@ -266,6 +266,22 @@ describe('what a pass clears (rule 14)', () => {
     expect(tv.accounts).toEqual([SETUP_ACCOUNT, SECOND_ACCOUNT]);
   });
 
+  it('still knows the setup account after Android has hidden it during a pass', async () => {
+    const tv = await startLinkedTv(
+      [createStay('Ana', -5, 2), createStay('Mateo', 6, 30)],
+      {accounts: [SETUP_ACCOUNT, SECOND_ACCOUNT]},
+    );
+    const listAccounts = jest
+      .spyOn(tv.device, 'listAccounts')
+      .mockResolvedValue([]);
+    await tv.advanceToHour(7);
+    listAccounts.mockRestore();
+
+    await tv.advanceToHour(30);
+
+    expect(tv.accounts).toEqual([SETUP_ACCOUNT]);
+  });
+
   it('never removes the setup account', async () => {
     const tv = await startLinkedTv([createStay('Ana', -5, 2)]);
     await tv.runtime.setAccountKept(SETUP_ACCOUNT, false);

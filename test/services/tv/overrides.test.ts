@@ -159,6 +159,17 @@ describe('a checkout time that the guest sets (rule 7)', () => {
     expect(tv.view.stay?.checkoutAtMs).toBe(getTimeMs(39));
   });
 
+  it("gives way to another TV's later time while their order is unknown", async () => {
+    const ana = createStay('Ana', -5, 15);
+    const tv = await startOfflineTvWithCheckoutAt(3, ana);
+
+    await tv.updateSchedule({
+      stays: [{...ana, checkoutAt: getInstant(5), trigger: 'guest'}],
+    });
+
+    expect(tv.view.stay?.checkoutAtMs).toBe(getTimeMs(5));
+  });
+
   it("does not delay the host's sign-out", async () => {
     const ana = createStay('Ana', -5, 15);
     const tv = await startOfflineTvWithCheckoutAt(3, ana);
@@ -174,12 +185,12 @@ describe('a checkout time that the guest sets (rule 7)', () => {
     const ana = createStay('Ana', -5, 15);
     const tv = await startOfflineTvWithCheckoutAt(3, ana);
     await tv.updateSchedule({
-      stays: [{...ana, checkoutAt: getInstant(5), trigger: 'guest'}],
+      stays: [{...ana, checkoutAt: getInstant(2), trigger: 'guest'}],
     });
 
     tv.server.setFault(null, TV_ROUTES.createOverride);
     await advanceTime(15 * SECOND_MS);
 
-    expect(tv.view.stay?.checkoutAtMs).toBe(getTimeMs(5));
+    expect(tv.view.stay?.checkoutAtMs).toBe(getTimeMs(2));
   });
 });

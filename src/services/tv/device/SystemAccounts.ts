@@ -76,6 +76,11 @@ export class SystemAccounts {
     const keptAccounts = (await this.loadBaseline()).filter(
       entry => entry.isKept,
     );
+    if (this.baseline === null) {
+      throw new Error(
+        'The system accounts are not recorded, so no account can be removed safely',
+      );
+    }
     return (await this.context.deviceCleaner.listAccounts()).filter(
       account =>
         account.type !== AMAZON_ACCOUNT_TYPE &&
@@ -87,7 +92,11 @@ export class SystemAccounts {
   async forgetRemovedAccounts(): Promise<void> {
     const baseline = await this.loadBaseline();
     if (baseline.some(entry => !entry.isKept)) {
-      await this.saveBaseline(await this.listSystemAccounts());
+      const present = await this.listSystemAccounts();
+      // A kept account stays in the baseline, since Android may only be hiding it.
+      await this.saveBaseline(
+        baseline.filter(entry => entry.isKept || present.includes(entry)),
+      );
     }
   }
 

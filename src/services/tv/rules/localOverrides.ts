@@ -25,12 +25,6 @@ function applyOverride(
   serverTimeMs: number,
   nowMs: number,
 ): StoredStay {
-  // Someone at another TV, or the host, has ended the stay since the guest saw it.
-  const isEndedElsewhere =
-    stay.trigger !== 'schedule' &&
-    stay.checkoutAtMs <= serverTimeMs &&
-    stay.checkoutAtMs !== override.previousCheckoutAtMs;
-
   switch (override.source) {
     case 'guestNow': {
       // "Now" stays due when the clock is corrected backwards.
@@ -39,17 +33,35 @@ function applyOverride(
         ? setGuestCheckout(stay, checkoutAtMs)
         : stay;
     }
-    case 'guestScheduled': {
-      const isExtended = stay.departureAtMs > override.previousDepartureAtMs;
-      return isExtended || isEndedElsewhere
-        ? stay
-        : setGuestCheckout(stay, override.checkoutAtMs);
-    }
+    case 'guestScheduled':
+      return applyScheduledTime(stay, override, serverTimeMs);
     case 'guestResumed':
       return stay.checkoutAtMs <= override.requestedAtMs
         ? setGuestCheckout(stay, stay.departureAtMs)
         : stay;
   }
+}
+
+function applyScheduledTime(
+  stay: StoredStay,
+  override: LocalOverride,
+  serverTimeMs: number,
+): StoredStay {
+  const isExtended = stay.departureAtMs > override.previousDepartureAtMs;
+  const isSetElsewhere =
+    stay.trigger !== 'schedule' &&
+    stay.checkoutAtMs !== override.previousCheckoutAtMs;
+  const isEndedElsewhere = isSetElsewhere && stay.checkoutAtMs <= serverTimeMs;
+  if (isExtended || isEndedElsewhere) {
+    return stay;
+  }
+  // Only the server knows which of two TVs asked last. Until then the later time clears no one early.
+  return setGuestCheckout(
+    stay,
+    isSetElsewhere
+      ? Math.max(stay.checkoutAtMs, override.checkoutAtMs)
+      : override.checkoutAtMs,
+  );
 }
 
 function setGuestCheckout(stay: StoredStay, checkoutAtMs: number): StoredStay {

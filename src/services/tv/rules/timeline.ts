@@ -29,6 +29,7 @@ export function getTimeline(
       stay,
       record.localOverrides,
       schedule?.serverTimeMs ?? 0,
+
       nowMs,
     );
   const stays = removeOverlaps((schedule?.stays ?? []).map(applyOverrides));

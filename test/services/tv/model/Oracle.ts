@@ -3,6 +3,7 @@ import type {TvViewState} from '../../../../src/stores/TvViewState';
 import {HOUR_MS} from '../../../../src/utils/timeUnits';
 import {
   findPeriodInProgress,
+  getCheckout,
   hasDuration,
   listPeriods,
   type Booking,
@@ -128,7 +129,10 @@ export class Oracle {
       return (
         hasCheckedOut(session, periods) ||
         hasLostRoom(session, periods) ||
-        this.isEndedByHost(session, periods)
+        this.isEndedByHost(session, periods) ||
+        this.listContestedTimesMs(
+          bookings.filter(({id}) => id === session.stayId),
+        ).some(timeMs => timeMs <= Date.now())
       );
     });
     if (!isRetry && !isDue) {
@@ -141,6 +145,13 @@ export class Oracle {
     if (
       view.screen === 'guestModeOff' ||
       view.reminderReason === 'untrustedClock'
+    ) {
+      return;
+    }
+    if (
+      this.snapshots.some(
+        ({bookings}) => this.listContestedTimesMs(bookings).length > 0,
+      )
     ) {
       return;
     }
@@ -187,11 +198,31 @@ export class Oracle {
     );
   }
 
-  /** Adds the overrides made on this TV that `bookings` do not include yet. */
+  /**
+   * Checkout times set on this TV that the server lacks, while someone else has
+   * changed the same stay. A schedule does not say who was last, so either counts.
+   */
+  private listContestedTimesMs(bookings: Booking[]) {
+    return bookings.flatMap(booking => {
+      const {id, log} = booking;
+      const override = [...this.guestOverrides.values()]
+        .filter(({stayId}) => stayId === id)
+        .at(-1);
+      const isContested =
+        override?.checkoutAt &&
+        !log.some(entry => entry.id === override.id) &&
+        log.some(entry => !this.guestOverrides.has(entry.id));
+      return isContested
+        ? [toLogEntry(override).checkoutAtMs, getCheckout(booking).checkoutAtMs]
+        : [];
+    });
+  }
+
+  /** Adds the overrides made on this TV that `bookings` lack. The arrivals are those that the server has sent. */
   private listKnownPeriods(bookings: Booking[]) {
     const overrides = [...this.guestOverrides.values()];
     return listPeriods(
-      bookings.map(booking => {
+      listPeriods(bookings).map(({booking, arrivalAtMs}) => {
         const pendingEntries = overrides
           .filter(
             ({id, stayId}) =>
@@ -199,7 +230,11 @@ export class Oracle {
               !booking.log.some(entry => entry.id === id),
           )
           .map(toLogEntry);
-        return {...booking, log: [...booking.log, ...pendingEntries]};
+        return {
+          ...booking,
+          arrivalAtMs,
+          log: [...booking.log, ...pendingEntries],
+        };
       }),
     );
   }

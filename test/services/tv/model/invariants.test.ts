@@ -8,15 +8,11 @@ const SEED = Number(process.env.MODEL_SEED ?? 1);
 const MAX_STEP_COUNT = 50;
 const SEQUENCE_TIMEOUT_MS = 1_000;
 
-/** Ends every fault, so that the TV can deliver all that it has queued. */
+/** Restores the network, guest mode and power, so that the TV can deliver all that it owes. */
 async function recoverTv(tv: SimulatedTv) {
-  tv.network = 'online';
-  await executeStep(tv, {
-    name: 'setGuestMode',
-    first: 1,
-    second: 0,
-    powerCutIndex: null,
-  });
+  const parameters = {first: 1, second: 0, powerCutIndex: null};
+  await executeStep(tv, {name: 'setNetwork', ...parameters});
+  await executeStep(tv, {name: 'setGuestMode', ...parameters});
   tv.powerOn(0);
   await tv.settle();
 }
