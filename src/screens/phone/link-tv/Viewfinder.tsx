@@ -48,7 +48,7 @@ export function Viewfinder({
             label={t('scan.openSettings')}
             variant="secondary"
             isCompact
-            onPress={() => void openAppSettings()}
+            onPress={() => openAppSettings()}
           />
         )}
       </Card>
