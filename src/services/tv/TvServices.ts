@@ -39,7 +39,9 @@ export class TvServices {
     createApi: TvApiFactory,
   ) {
     this.viewStore = createStore(() => deriveViewState(context));
-    this.api = createApi(() => void this.handleRefusal());
+    this.api = createApi(() => {
+      void this.handleRefusal();
+    });
     this.adminPin = new AdminPin(context);
     this.systemAccounts = new SystemAccounts(context);
     this.reconciler = new Reconciler(context, this.systemAccounts, () =>
@@ -80,7 +82,9 @@ export class TvServices {
     this.subscriptions = [
       stateStore.subscribe(() => this.handleStateChange()),
       statusStore.subscribe(() => this.handleStateChange()),
-      system.subscribe(event => void this.handleSystemEvent(event)),
+      system.subscribe(event => {
+        void this.handleSystemEvent(event);
+      }),
       networkMonitor.subscribe(isConnected =>
         this.scheduleSync.setNetworkConnected(isConnected),
       ),

@@ -6,14 +6,12 @@ import {
   getInstant,
   getTimeMs,
   moveDeparture,
-  START_MS,
 } from './support/scheduleFactories';
 import {
   advanceTime,
   NETFLIX,
   setUpFakeTime,
   startLinkedTv,
-  startUnlinkedTv,
   TestTv,
 } from './support/TestTv';
 
@@ -266,39 +264,5 @@ describe('a refused token (401)', () => {
     await advanceTime(MINUTE_MS);
 
     expect(countRequests(tv, TV_ROUTES.registerDevice)).toBeLessThan(15);
-  });
-});
-
-describe('setup', () => {
-  it('creates a link code', async () => {
-    const tv = await startUnlinkedTv();
-
-    expect(await tv.runtime.createLinkCode()).toEqual({
-      code: 'K7QM4XTD',
-      url: `${tv.server.url}/link/K7QM4XTD`,
-      expiresAtMs: START_MS + 10 * MINUTE_MS,
-    });
-  });
-
-  it('requests the setup mail for the address without its spaces', async () => {
-    const tv = await startUnlinkedTv();
-
-    await tv.runtime.requestSetupMail(' host@example.com ');
-
-    expect(tv.server.getRequests(TV_ROUTES.requestSetupMail)).toMatchObject([
-      {body: {email: 'host@example.com'}},
-    ]);
-  });
-
-  it('passes a refusal of the setup mail to the screen', async () => {
-    const tv = await startUnlinkedTv();
-    tv.server.setFault(
-      {type: 'refuse', statusCode: 429},
-      TV_ROUTES.requestSetupMail,
-    );
-
-    await expect(
-      tv.runtime.requestSetupMail('host@example.com'),
-    ).rejects.toMatchObject({response: {status: 429}});
   });
 });

@@ -145,7 +145,9 @@ export class ScheduleSync {
       return;
     }
     this.closeStream();
-    const syncSchedule = (): void => void this.syncSchedule();
+    const syncSchedule = (): void => {
+      void this.syncSchedule();
+    };
     const events = new EventStream({
       transport: this.context.eventStreamTransport,
       url: `${this.context.serverUrl}/devices/${id}/events`,

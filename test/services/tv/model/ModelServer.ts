@@ -1,3 +1,4 @@
+import {setImmediate as waitForMicrotasks} from 'node:timers/promises';
 import {AxiosError} from 'axios';
 import type {
   EventStreamRequest,
@@ -60,6 +61,7 @@ export class ModelServer {
   onScheduleSent = (_: Snapshot) => {};
   private readonly streams = new Set<EventStreamRequest>();
   private idCount = 0;
+  private pendingDelay?: Promise<void>;
 
   constructor() {
     this.activation = {id: this.createId(), stayId: null};
@@ -68,6 +70,11 @@ export class ModelServer {
   /** Valid UUIDs that repeat from run to run. */
   readonly createId = () =>
     `00000000-0000-4000-8000-${String(++this.idCount).padStart(12, '0')}`;
+
+  /** Holds schedules back until the TV has done all that it does without one. */
+  delaySchedules() {
+    this.pendingDelay = waitForMicrotasks();
+  }
 
   getPeriodInProgress() {
     return findPeriodInProgress(listPeriods(this.bookings));
@@ -133,6 +140,7 @@ export class ModelServer {
   readonly api = {
     getRegistration: async () => ({id: 'tv', deviceToken: 'token'}),
     getSchedule: async (activeStayId: string | null) => {
+      await this.pendingDelay;
       this.failOn('offline');
       const {bookings, guestMode, activation} = this;
       this.onScheduleSent({bookings, guestMode, activation});

@@ -148,11 +148,10 @@ export class Oracle {
     ) {
       return;
     }
-    if (
-      this.snapshots.some(
-        ({bookings}) => this.listContestedTimesMs(bookings).length > 0,
-      )
-    ) {
+    const isContested = this.snapshots.some(({bookings}) =>
+      this.listContestedTimesMs(bookings).some(timeMs => timeMs > Date.now()),
+    );
+    if (isContested && this.server.network !== 'online') {
       return;
     }
     const timelines = this.snapshots.map(({bookings}) =>
@@ -199,21 +198,18 @@ export class Oracle {
   }
 
   /**
-   * Checkout times set on this TV that the server lacks, while someone else has
-   * changed the same stay. A schedule does not say who was last, so either counts.
+   * A time set on this TV and the server's checkout, when someone else has changed
+   * the same stay. Until the TV has its acknowledgement, it cannot know who was last.
    */
   private listContestedTimesMs(bookings: Booking[]) {
+    const overrides = [...this.guestOverrides.values()];
     return bookings.flatMap(booking => {
-      const {id, log} = booking;
-      const override = [...this.guestOverrides.values()]
-        .filter(({stayId}) => stayId === id)
+      const override = overrides
+        .filter(({stayId}) => stayId === booking.id)
         .at(-1);
-      const isContested =
-        override?.checkoutAt &&
-        !log.some(entry => entry.id === override.id) &&
-        log.some(entry => !this.guestOverrides.has(entry.id));
-      return isContested
-        ? [toLogEntry(override).checkoutAtMs, getCheckout(booking).checkoutAtMs]
+      return override?.checkoutAt &&
+        booking.log.some(({id}) => !this.guestOverrides.has(id))
+        ? [Date.parse(override.checkoutAt), getCheckout(booking).checkoutAtMs]
         : [];
     });
   }

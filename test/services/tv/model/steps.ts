@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import {
   DAY_MS,
   HOUR_MS,
@@ -180,6 +179,7 @@ const DEVICE_STEPS: Record<string, StepAction> = {
   },
   cutPower: tv => tv.power.cutPower(),
   powerOn(tv, first) {
+    tv.server.delaySchedules();
     if (!tv.power.isOn) {
       tv.powerOn(pickItem([0, 0, LOST_CLOCK_ERROR_MS], first));
     } else if (tv.isAsleep) {
@@ -218,16 +218,6 @@ const DEVICE_STEPS: Record<string, StepAction> = {
   },
 };
 
-const STEP_WEIGHTS: Record<string, number> = {
-  wait: 6,
-  signIn: 6,
-  powerOn: 5,
-  book: 4,
-  startWatching: 3,
-  setNetwork: 3,
-  extend: 2,
-};
-
 export interface Step {
   name: string;
   first: number;
@@ -236,24 +226,10 @@ export interface Step {
   powerCutIndex: number | null;
 }
 
-const stepNames = Object.keys({
+export const STEP_NAMES = Object.keys({
   ...SERVER_STEPS,
   ...VIEWER_STEPS,
   ...DEVICE_STEPS,
-});
-
-export const stepArbitrary: fc.Arbitrary<Step> = fc.record({
-  name: fc.constantFrom(
-    ...stepNames.flatMap(name =>
-      Array<string>(STEP_WEIGHTS[name] ?? 1).fill(name),
-    ),
-  ),
-  first: fc.nat(59),
-  second: fc.nat(5),
-  powerCutIndex: fc.oneof(
-    {arbitrary: fc.constant(null), weight: 5},
-    {arbitrary: fc.integer({min: 1, max: 60}), weight: 1},
-  ),
 });
 
 export async function executeStep(
