@@ -58,10 +58,8 @@ export async function createApp(
   return app;
 }
 
-export async function startBackgroundWork(
-  app: NestFastifyApplication,
-): Promise<void> {
-  await app.get(JobQueue).start();
+export function startBackgroundWork(app: NestFastifyApplication): void {
+  app.get(JobQueue).start();
   app.get(Ticker).start();
 }
 
@@ -76,5 +74,5 @@ export async function startServer(
     host: settings.listenAddress,
     backlog: LISTEN_BACKLOG,
   });
-  await startBackgroundWork(app);
+  startBackgroundWork(app);
 }

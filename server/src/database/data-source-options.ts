@@ -3,6 +3,8 @@ import {InitialSchema1799582400000} from './migrations/1799582400000-initial-sch
 import {SnakeCaseNamingStrategy} from './snake-case-naming.strategy';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+/** Releases the row locks of an instance that vanished without closing its connections. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 export function createDataSourceOptions(
   databaseUrl: string,
@@ -14,8 +16,11 @@ export function createDataSourceOptions(
     poolSize,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
     applicationName: 'afterstay',
-    // JIT compilation takes longer than any of these queries does without it.
-    extra: {options: '-c jit=off'},
+    extra: {
+      // JIT compilation takes longer than any of these queries does without it.
+      options: '-c jit=off',
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    },
     namingStrategy: new SnakeCaseNamingStrategy(),
     // Selects gen_random_uuid(), which is built in since PostgreSQL 13.
     uuidExtension: 'pgcrypto',

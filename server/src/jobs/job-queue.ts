@@ -1,3 +1,4 @@
+import {setTimeout as delay} from 'node:timers/promises';
 import {
   Injectable,
   Logger,
@@ -20,11 +21,10 @@ const CONCURRENT_JOB_COUNT = 8;
 const WORKER_POOL_SIZE = 4;
 const DEFAULT_MAX_ATTEMPTS = 15;
 const RECOVERY_INTERVAL_MS = 60_000;
+const DATABASE_RETRY_INTERVAL_MS = 1000;
 const ABANDONED_AFTER_MINUTES = 10;
 
 interface JobOptions {
-  /** Replaces a waiting job that has the same key. */
-  jobKey?: string;
   maxAttempts?: number;
   /** Lower numbers run first; the default is 0. */
   priority?: number;
@@ -36,6 +36,7 @@ export class JobQueue implements OnModuleInit, OnModuleDestroy {
   private readonly logger = new Logger(JobQueue.name);
   private readonly taskList: TaskList = {};
   private runner: Runner | null = null;
+  private isShuttingDown = false;
 
   constructor(
     private readonly settings: Settings,
@@ -50,6 +51,7 @@ export class JobQueue implements OnModuleInit, OnModuleDestroy {
   }
 
   async onModuleDestroy(): Promise<void> {
+    this.isShuttingDown = true;
     await this.runner?.stop();
   }
 
@@ -58,7 +60,11 @@ export class JobQueue implements OnModuleInit, OnModuleDestroy {
     execute: (payload: Payload) => Promise<unknown>,
   ): void {
     this.taskList[name] = async payload => {
-      await execute(payload as Payload);
+      try {
+        await execute(payload as Payload);
+      } finally {
+        await this.waitForDatabase();
+      }
     };
   }
 
@@ -69,28 +75,53 @@ export class JobQueue implements OnModuleInit, OnModuleDestroy {
     payload: object,
     options: JobOptions = {},
   ): Promise<void> {
-    const {
-      jobKey = null,
-      maxAttempts = DEFAULT_MAX_ATTEMPTS,
-      priority = 0,
-    } = options;
+    const {maxAttempts = DEFAULT_MAX_ATTEMPTS, priority = 0} = options;
     await manager.query(
-      'SELECT 1 FROM graphile_worker.add_job($1, $2, job_key => $3, max_attempts => $4, priority => $5)',
-      [name, JSON.stringify(payload), jobKey, maxAttempts, priority],
+      'SELECT 1 FROM graphile_worker.add_job($1, $2, max_attempts => $3, priority => $4)',
+      [name, JSON.stringify(payload), maxAttempts, priority],
     );
   }
 
-  async start(): Promise<void> {
-    this.runner = await run({
-      ...this.getRunnerOptions(),
-      concurrency: CONCURRENT_JOB_COUNT,
-      parsedCronItems: [],
-    });
+  /** Call before `Ticker.start`. A runner that a database error has stopped is replaced at the next tick. */
+  start(): void {
+    this.ticker.register('startJobRunner', DATABASE_RETRY_INTERVAL_MS, () =>
+      this.startRunner(),
+    );
   }
 
   /** Runs jobs one after another until none is due. */
   async runDueJobs(): Promise<void> {
     await runOnce(this.getRunnerOptions());
+  }
+
+  private async startRunner(): Promise<void> {
+    if (this.runner !== null) {
+      return;
+    }
+    const runner = await run({
+      ...this.getRunnerOptions(),
+      concurrency: CONCURRENT_JOB_COUNT,
+      parsedCronItems: [],
+      // Without batching, a failure to record a job's outcome is an unhandled rejection, which ends the process.
+      preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
+    });
+    runner.events.once('stop', () => (this.runner = null));
+    this.runner = runner;
+    if (this.isShuttingDown) {
+      await runner.stop();
+    }
+  }
+
+  /** graphile-worker tries only once to record a job's outcome, and a job without one is repeated. */
+  private async waitForDatabase(): Promise<void> {
+    while (!this.isShuttingDown) {
+      try {
+        await this.dataSource.query('SELECT 1');
+        return;
+      } catch {
+        await delay(DATABASE_RETRY_INTERVAL_MS);
+      }
+    }
   }
 
   private getRunnerOptions(): RunnerOptions {

@@ -73,7 +73,7 @@ export class TestInstance {
     await this.app.listen(0, '127.0.0.1');
     this.url = await this.app.getUrl();
     if (hasBackgroundWork) {
-      await startBackgroundWork(this.app);
+      startBackgroundWork(this.app);
     }
   }
 }

@@ -71,7 +71,8 @@ export class TestServer extends TestInstance {
       ({tableName}) => `DELETE FROM "${tableName}";`,
     );
     await this.dataSource.query(
-      `SELECT 1 FROM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs)); ${deletions.join('')}`,
+      `SELECT graphile_worker.force_unlock_workers(array_agg(locked_by)) FROM graphile_worker.jobs;
+       SELECT 1 FROM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs)); ${deletions.join('')}`,
     );
     this.clock.setNow(TEST_START_TIME);
     this.inbox.messages = [];
