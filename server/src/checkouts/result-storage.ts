@@ -1,4 +1,4 @@
-import type {EntityManager} from 'typeorm';
+import type {SqlExecutor} from '../database/sql-executor';
 import type {ResultTarget} from './result-target';
 import type {RunResultsDto} from './run-results.dto';
 
@@ -53,7 +53,7 @@ const SETTLE_SQL = `
 
 /** Answers a pending run or a clear request, and never replaces a result. */
 export async function saveSkippedPass(
-  manager: EntityManager,
+  manager: SqlExecutor,
   {runId, deviceId}: ResultTarget,
   results: RunResultsDto,
 ): Promise<void> {
@@ -67,7 +67,7 @@ export async function saveSkippedPass(
 
 /** Merges a pass into the TV's stored result. A failure is unexpected unless missing rights explain it. */
 export async function saveClearedPass(
-  manager: EntityManager,
+  manager: SqlExecutor,
   target: ResultTarget,
   results: RunResultsDto,
 ): Promise<{hasUnexpectedFailure: boolean}> {

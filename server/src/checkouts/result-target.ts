@@ -1,4 +1,4 @@
-import type {DataSource} from 'typeorm';
+import type {SqlExecutor} from '../database/sql-executor';
 import {createNotFoundException} from '../common/api-exception';
 import type {RunResultsDto} from './run-results.dto';
 
@@ -45,12 +45,12 @@ export interface ResultTarget {
 
 /** Throws 404 unless the run is of the TV's property, or the TV took part in it before it was unlinked. */
 export async function findResultTarget(
-  dataSource: DataSource,
+  manager: SqlExecutor,
   deviceId: string,
   runId: string,
   results: RunResultsDto,
 ): Promise<ResultTarget> {
-  const [row] = await dataSource.query<ContextRow[]>(CONTEXT_SQL, [
+  const [row] = await manager.query<ContextRow[]>(CONTEXT_SQL, [
     deviceId,
     runId,
     results.stayId,

@@ -1,5 +1,5 @@
 import {Injectable} from '@nestjs/common';
-import type {EntityManager} from 'typeorm';
+import type {SqlExecutor} from '../database/sql-executor';
 import {
   EVENT_CHANNEL,
   type HostTopic,
@@ -10,7 +10,7 @@ import {
 @Injectable()
 export class EventPublisher {
   async publishToDevices(
-    manager: EntityManager,
+    manager: SqlExecutor,
     deviceIds: string[],
   ): Promise<void> {
     await this.notify(
@@ -23,7 +23,7 @@ export class EventPublisher {
   }
 
   async publishToPropertyDevices(
-    manager: EntityManager,
+    manager: SqlExecutor,
     propertyIds: string[],
   ): Promise<void> {
     const devices = await manager.query<{id: string}[]>(
@@ -37,7 +37,7 @@ export class EventPublisher {
   }
 
   async publishToHost(
-    manager: EntityManager,
+    manager: SqlExecutor,
     hostId: string,
     topic: HostTopic,
     propertyId: string | null = null,
@@ -52,7 +52,7 @@ export class EventPublisher {
 
   /** Sends each host one event, which names the property only when just one of theirs changed. */
   async publishToPropertyHosts(
-    manager: EntityManager,
+    manager: SqlExecutor,
     propertyIds: string[],
     topic: HostTopic,
   ): Promise<void> {
@@ -72,22 +72,19 @@ export class EventPublisher {
     );
   }
 
-  async publishAlert(manager: EntityManager, hostId: string): Promise<void> {
+  async publishAlert(manager: SqlExecutor, hostId: string): Promise<void> {
     await this.notify(manager, [
       {recipientId: hostId, event: {name: 'alertRaised'}},
     ]);
   }
 
   /** `recipientId` is the id of a device, a host or a session. */
-  async closeStreams(
-    manager: EntityManager,
-    recipientId: string,
-  ): Promise<void> {
+  async closeStreams(manager: SqlExecutor, recipientId: string): Promise<void> {
     await this.notify(manager, [{recipientId, event: 'close'}]);
   }
 
   private async notify(
-    manager: EntityManager,
+    manager: SqlExecutor,
     notifications: StreamNotification[],
   ): Promise<void> {
     if (notifications.length > 0) {

@@ -1,4 +1,4 @@
-import type {DataSource} from 'typeorm';
+import type {SqlExecutor} from '../database/sql-executor';
 import type {ClearRequestKind, DeviceRunResult} from '../checkouts/run-results';
 import type {Device} from '../devices/device.entity';
 import type {Property} from '../properties/property.entity';
@@ -88,20 +88,20 @@ interface StayFilter {
 }
 
 export async function loadDeviceRow(
-  dataSource: DataSource,
+  manager: SqlExecutor,
   deviceId: string,
 ): Promise<DeviceRow> {
-  const [row] = await dataSource.query<DeviceRow[]>(DEVICE_SQL, [deviceId]);
+  const [row] = await manager.query<DeviceRow[]>(DEVICE_SQL, [deviceId]);
   return row;
 }
 
 export function loadStayRows(
-  dataSource: DataSource,
+  manager: SqlExecutor,
   {deviceId, propertyId, activeStayId, openRunIds, now}: StayFilter,
 ): Promise<StayRow[]> {
   const earliestCheckout = new Date(now.getTime() - HORIZON_MS);
   const latestArrival = new Date(now.getTime() + HORIZON_MS);
-  return dataSource.query(STAYS_SQL, [
+  return manager.query(STAYS_SQL, [
     deviceId,
     propertyId,
     activeStayId,
