@@ -25,8 +25,13 @@ export class PhonePage {
     await this.page.getByRole('tab', {name}).click();
   }
 
+  /** Opens a property from the Properties tab. */
+  async openProperty(name: string) {
+    await this.tap(new RegExp(`^${name}`));
+  }
+
   async fill(label: string | RegExp, text: string) {
-    await this.page.getByRole('textbox', {name: label}).last().fill(text);
+    await this.page.getByLabel(label, {exact: true}).last().fill(text);
   }
 
   /** Opens a select field and picks one of its options. */

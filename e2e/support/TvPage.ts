@@ -51,6 +51,13 @@ export class TvPage {
     await this.page.keyboard.press('Escape');
   }
 
+  /** Goes from Unlinked Home to the link QR code, and returns its content. */
+  async showLinkCode() {
+    await this.select('Set up');
+    await this.select('Skip demo');
+    return this.scanQrCode();
+  }
+
   async checkOutNow() {
     await this.select('Check out');
     await this.select(/^Check out now/);

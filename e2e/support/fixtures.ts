@@ -59,6 +59,8 @@ interface Fixtures {
     device?: Partial<FakeDeviceState>,
   ): Promise<TvPage>;
   openPhone(options?: PhoneOptions): Promise<PhonePage>;
+  /** The signed-in phone of `host`, on the Property Detail of `home`. */
+  openPhoneAtHome(): Promise<PhonePage>;
 }
 
 function provideProvider(Provider) {
@@ -211,5 +213,13 @@ export const test = baseTest.extend<Fixtures>({
         return new PhonePage(page);
       },
     );
+  },
+
+  openPhoneAtHome: async ({openPhone, host, home: _home}, provide) => {
+    await provide(async () => {
+      const phone = await openPhone({sessionToken: host.sessionToken});
+      await phone.openProperty('Harbour House');
+      return phone;
+    });
   },
 });

@@ -20,6 +20,7 @@ import {KeyboardRemoteControl} from './KeyboardRemoteControl';
 import {PreviewFocusGuide} from './PreviewFocusGuide';
 import {PreviewPressable} from './PreviewPressable';
 import {PreviewTvClock} from './PreviewTvClock';
+import {restoreFocusAfterModals} from './restoreFocusAfterModals';
 import {routeKeysToForegroundApp, SystemOverlays} from './SystemOverlays';
 
 const GUEST_ACCOUNT = {type: 'com.google', name: 'guest@example.com'};
@@ -113,7 +114,9 @@ if (hardware.isPoweredOn) {
     Pressable: PreviewPressable,
   };
   void runtime.start();
-  createRoot(document.getElementById('root') as HTMLElement).render(
+  const rootElement = document.getElementById('root') as HTMLElement;
+  restoreFocusAfterModals(rootElement);
+  createRoot(rootElement).render(
     <>
       <TvApp
         runtime={observedRuntime}
