@@ -20,7 +20,7 @@ export const TV_ROUTES = {
 
 export type SeededSchedule = Omit<Schedule, 'serverTime'>;
 
-export const UNLINKED_SCHEDULE: SeededSchedule = {
+const UNLINKED_SCHEDULE: SeededSchedule = {
   guestMode: true,
   roomLabel: null,
   adminPinHash: null,

@@ -6,7 +6,7 @@ import type {
 } from '../api/generated';
 import {zClearError, zLanguage, zSchedule} from '../api/generated/zod.gen';
 
-export const STORED_STATE_VERSION = 1;
+const STORED_STATE_VERSION = 1;
 
 const triggerSchema = z.enum(['schedule', 'guest', 'host']);
 

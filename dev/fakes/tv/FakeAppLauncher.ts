@@ -7,7 +7,7 @@ import type {InstalledPackage} from '../../../src/native/tv/DeviceCleaner';
 import type {FakeDeviceCleaner} from './FakeDeviceCleaner';
 import type {FakeTvSystem} from './FakeTvSystem';
 
-export const SETTINGS_PACKAGE_NAME = 'com.android.tv.settings';
+const SETTINGS_PACKAGE_NAME = 'com.android.tv.settings';
 
 export interface FakeLauncherState {
   /** Null while Afterstay is in front. */

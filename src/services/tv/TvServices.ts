@@ -16,8 +16,8 @@ import type {TvApi, TvApiFactory} from './server/TvApi';
 import {UploadQueue} from './server/UploadQueue';
 import type {TvContext} from './TvContext';
 
-export const POLL_INTERVAL_MS = 15 * SECOND_MS;
-export const HEARTBEAT_INTERVAL_MS = MINUTE_MS;
+const POLL_INTERVAL_MS = 15 * SECOND_MS;
+const HEARTBEAT_INTERVAL_MS = MINUTE_MS;
 
 /** Creates the TV's services, and connects them to each other, to timers and to Android's events. */
 export class TvServices {

@@ -1,7 +1,7 @@
 import {TV_ROUTES} from '../../../dev/api/tvRoutes';
 import {MINUTE_MS} from '../../../src/utils/timeUnits';
 import {START_MS} from './support/scheduleFactories';
-import {setUpFakeTime, startUnlinkedTv} from './support/TestTv';
+import {advanceTime, setUpFakeTime, startUnlinkedTv} from './support/TestTv';
 
 setUpFakeTime();
 
@@ -14,6 +14,18 @@ describe('setup', () => {
       url: `${tv.server.url}/link/K7QM4XTD`,
       expiresAtMs: START_MS + 10 * MINUTE_MS,
     });
+  });
+
+  it('registers again after the server has purged a TV that was never linked', async () => {
+    const tv = await startUnlinkedTv();
+    tv.routes.deleteDevices();
+    await advanceTime(MINUTE_MS);
+
+    await tv.runtime.createLinkCode();
+
+    expect(tv.server.getRequests(TV_ROUTES.createLinkCode)).toMatchObject([
+      {token: 'device-token-2'},
+    ]);
   });
 
   it('requests the setup mail for the address without its spaces', async () => {

@@ -14,7 +14,7 @@ import {selectPackagesToClear} from '../rules/selectPackages';
 import type {TvContext} from '../TvContext';
 import {isSameAccount, type SystemAccounts} from './SystemAccounts';
 
-export const CONCURRENT_CLEAR_COUNT = 4;
+const CONCURRENT_CLEAR_COUNT = 4;
 export const CLEAR_TIMEOUT_MS = 20 * SECOND_MS;
 const MAX_LABEL_LENGTH = 100;
 
