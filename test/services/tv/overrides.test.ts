@@ -75,6 +75,21 @@ describe('"Check out now" (rule 7)', () => {
     expect(tv.view.screen).toBe('roomReady');
   });
 
+  it('does not hide a later sign-out by the host while it and "I\'m still staying" are queued', async () => {
+    const ana = createStay('Ana', -5, 15);
+    const tv = await startLinkedTv([ana]);
+    tv.server.setFault({type: 'unreachable'}, TV_ROUTES.createOverride);
+    await tv.run(runtime => runtime.checkOutNow());
+    await tv.run(runtime => runtime.startWatching('stillStaying'));
+    await tv.advanceToHour(1);
+
+    await tv.updateSchedule({
+      stays: [{...ana, checkoutAt: getInstant(1), trigger: 'host'}],
+    });
+
+    expect(tv.view.screen).toBe('roomReady');
+  });
+
   it('follows another TV of the property', async () => {
     const ana = createStay('Ana', -5, 15);
     const tv = await startLinkedTv([ana]);

@@ -10,19 +10,34 @@ export function applyLocalOverrides(
   serverTimeMs: number,
   nowMs: number,
 ): StoredStay {
-  return overrides
-    .filter(override => override.stayId === stay.id)
-    .reduce(
-      (current, override) =>
-        applyOverride(current, override, serverTimeMs, nowMs),
-      stay,
-    );
+  const ownOverrides = overrides.filter(({stayId}) => stayId === stay.id);
+  if (isEndedElsewhere(stay, ownOverrides, serverTimeMs)) {
+    return stay;
+  }
+  return ownOverrides.reduce(
+    (current, override) => applyOverride(current, override, nowMs),
+    stay,
+  );
+}
+
+/** The host, or a guest at another TV, has ended the stay, and no override here answers that. */
+function isEndedElsewhere(
+  stay: StoredStay,
+  overrides: LocalOverride[],
+  serverTimeMs: number,
+): boolean {
+  const {trigger, checkoutAtMs} = stay;
+  const isAnswered = overrides.some(
+    ({source, requestedAtMs, previousCheckoutAtMs}) =>
+      previousCheckoutAtMs === checkoutAtMs ||
+      (source === 'guestResumed' && requestedAtMs >= checkoutAtMs),
+  );
+  return trigger !== 'schedule' && checkoutAtMs <= serverTimeMs && !isAnswered;
 }
 
 function applyOverride(
   stay: StoredStay,
   override: LocalOverride,
-  serverTimeMs: number,
   nowMs: number,
 ): StoredStay {
   switch (override.source) {
@@ -34,7 +49,7 @@ function applyOverride(
         : stay;
     }
     case 'guestScheduled':
-      return applyScheduledTime(stay, override, serverTimeMs);
+      return applyScheduledTime(stay, override);
     case 'guestResumed':
       return stay.checkoutAtMs <= override.requestedAtMs
         ? setGuestCheckout(stay, stay.departureAtMs)
@@ -45,16 +60,14 @@ function applyOverride(
 function applyScheduledTime(
   stay: StoredStay,
   override: LocalOverride,
-  serverTimeMs: number,
 ): StoredStay {
   const isExtended = stay.departureAtMs > override.previousDepartureAtMs;
+  if (isExtended) {
+    return stay;
+  }
   const isSetElsewhere =
     stay.trigger !== 'schedule' &&
     stay.checkoutAtMs !== override.previousCheckoutAtMs;
-  const isEndedElsewhere = isSetElsewhere && stay.checkoutAtMs <= serverTimeMs;
-  if (isExtended || isEndedElsewhere) {
-    return stay;
-  }
   // Only the server knows which of two TVs asked last. Until then the later time clears no one early.
   return setGuestCheckout(
     stay,
