@@ -114,22 +114,22 @@ export const lightTheme: Theme = {
       },
       accent: {
         text: '#1B5BAB',
-        fill: 'rgba(74,144,226,0.13)',
+        fill: '#E4EEFB',
         border: 'rgba(47,116,204,0.40)',
       },
       success: {
         text: '#11693E',
-        fill: 'rgba(34,160,99,0.13)',
+        fill: '#E2F4EA',
         border: 'rgba(17,105,62,0.35)',
       },
       warning: {
         text: '#8A4700',
-        fill: 'rgba(255,152,0,0.15)',
+        fill: '#FFF1DC',
         border: 'rgba(138,71,0,0.35)',
       },
       error: {
         text: '#B3261E',
-        fill: 'rgba(244,67,54,0.10)',
+        fill: '#FDEBEA',
         border: 'rgba(179,38,30,0.35)',
       },
     },
