@@ -126,10 +126,6 @@ export class FakeDeviceCleaner implements DeviceCleaner {
     return isRemoved;
   }
 
-  async getUpdatePolicy(): Promise<UpdatePolicy> {
-    return this.store.getState().updatePolicy;
-  }
-
   async setUpdatePolicy(updatePolicy: UpdatePolicy): Promise<void> {
     this.requireRight('canClearApps');
     this.store.setState({updatePolicy});

@@ -14,7 +14,7 @@ interface InstalledPackage {
 }
 
 interface UpdatePolicy {
-  systemUpdates: 'unset' | 'automatic' | 'windowed' | 'postponed';
+  systemUpdates: 'unset' | 'windowed' | 'postponed';
   windowStartMinute: number;
   windowEndMinute: number;
   isAppInstallBlocked: boolean;
@@ -27,7 +27,6 @@ export interface Spec extends TurboModule {
   clearAppData(packageName: string): Promise<boolean>;
   listAccounts(): Promise<{type: string; name: string}[]>;
   removeAccount(type: string, name: string): Promise<boolean>;
-  getUpdatePolicy(): Promise<UpdatePolicy>;
   setUpdatePolicy(policy: UpdatePolicy): Promise<void>;
   setGuestPolicies(isEnabled: boolean): Promise<void>;
   releaseOwnership(): Promise<void>;

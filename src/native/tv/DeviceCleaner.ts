@@ -17,7 +17,7 @@ export interface DeviceAccount {
 }
 
 export interface UpdatePolicy {
-  systemUpdates: 'unset' | 'automatic' | 'windowed' | 'postponed';
+  systemUpdates: 'unset' | 'windowed' | 'postponed';
   /** Minutes after local midnight; both are 0 unless `systemUpdates` is `windowed`. */
   windowStartMinute: number;
   windowEndMinute: number;
@@ -36,7 +36,6 @@ export interface DeviceCleaner {
   listAccounts(): Promise<DeviceAccount[]>;
   /** Resolves to false when the authenticator refuses. May never settle. */
   removeAccount(account: DeviceAccount): Promise<boolean>;
-  getUpdatePolicy(): Promise<UpdatePolicy>;
   setUpdatePolicy(policy: UpdatePolicy): Promise<void>;
   /** Applies or undoes the guest-mode policies: the HOME alias and automatic time. */
   setGuestPolicies(isEnabled: boolean): Promise<void>;

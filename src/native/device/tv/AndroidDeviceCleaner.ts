@@ -10,7 +10,6 @@ export const androidDeviceCleaner: DeviceCleaner = {
   listAccounts: () => NativeDeviceCleaner.listAccounts(),
   removeAccount: ({type, name}) =>
     NativeDeviceCleaner.removeAccount(type, name),
-  getUpdatePolicy: () => NativeDeviceCleaner.getUpdatePolicy(),
   setUpdatePolicy: policy => NativeDeviceCleaner.setUpdatePolicy(policy),
   setGuestPolicies: isEnabled =>
     NativeDeviceCleaner.setGuestPolicies(isEnabled),
