@@ -13,7 +13,7 @@ interface ErrorBoundaryProps {
   children: ReactNode;
 }
 
-/** Reports a render error, then mounts its children again: nobody is there to restart a TV. */
+/** Reports a render error, then mounts its children again: a TV runs unattended. */
 export class ErrorBoundary extends Component<
   ErrorBoundaryProps,
   {hasError: boolean}

@@ -8,7 +8,7 @@ interface IconBadgeProps {
   name: IconName;
   tone?: Tone;
   size?: number;
-  /** Adds a faint outer ring, for the main picture of a screen. */
+  /** Adds a faint outer ring, for a screen's main icon. */
   hasHalo?: boolean;
 }
 

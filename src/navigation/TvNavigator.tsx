@@ -54,6 +54,8 @@ export function TvNavigator(): ReactElement {
   return (
     <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME}>
       <Stack.Navigator
+        // Detaching puts each route in a fragment, whose transactions can move the remote's focus.
+        detachInactiveScreens={false}
         screenOptions={SCREEN_OPTIONS}
         screenLayout={renderScreenLayout}>
         <Stack.Screen name="Home" component={HomeScreen} />

@@ -35,7 +35,7 @@ export function EmailField({
         inputMode="email"
         enterKeyHint="send"
         // Keeps the focus in the field, for a correction after a failure.
-        blurOnSubmit={false}
+        submitBehavior="submit"
         value={value}
         style={[styles.input, isFocused && styles.focusedInput]}
         onChangeText={onChangeText}
