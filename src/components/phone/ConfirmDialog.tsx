@@ -2,7 +2,6 @@ import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {getApiError} from '../../api/apiErrors';
 import {useErrorMessage} from '../../hooks/phone/useErrorMessage';
 import type {Theme} from '../../themes/Theme';
 import {useStyles} from '../../themes/ThemeContext';
@@ -23,8 +22,6 @@ interface ConfirmDialogProps {
   /** The dialog shows a spinner until it settles, then closes, or stays open with the error. */
   onConfirm(): Promise<unknown> | void;
   onClose(): void;
-  /** Messages by error code, where the general one does not fit this action. */
-  errorMessages?: Record<string, string>;
 }
 
 /** Asks before an action. It is open while it is mounted. */
@@ -37,7 +34,6 @@ export function ConfirmDialog({
   isDestructive = false,
   onConfirm,
   onClose,
-  errorMessages,
 }: ConfirmDialogProps): ReactElement {
   const {t} = useTranslation('host');
   const styles = useStyles(createStyles);
@@ -79,13 +75,7 @@ export function ConfirmDialog({
             </AppText>
           </View>
           {action.isError && (
-            <Banner
-              tone="error"
-              message={
-                errorMessages?.[getApiError(action.error)?.code ?? ''] ??
-                getErrorMessage(action.error)
-              }
-            />
+            <Banner tone="error" message={getErrorMessage(action.error)} />
           )}
           <Button
             label={confirmLabel}

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import {
   buildDevice,
   buildProperty,
@@ -230,5 +231,17 @@ describe('Late checkout', () => {
 
     expect(server.getRequests(REMOVE_LATE_CHECKOUT_ROUTE)).toHaveLength(1);
     expect(screen.getByText('Late checkout removed')).toBeOnTheScreen();
+  });
+
+  it('confirms the removal without a nested modal, which iOS cannot close', async () => {
+    await openProperty(
+      buildProperty({currentStay: buildStay({hasLateCheckout: true})}),
+    );
+    await press('Late checkout');
+
+    await press('Remove late checkout');
+
+    expect(screen.getByText('Remove the late checkout?')).toBeOnTheScreen();
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
   });
 });

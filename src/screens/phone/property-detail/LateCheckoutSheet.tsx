@@ -14,7 +14,7 @@ import {useToast} from '../../../hooks/phone/usePhoneRuntime';
 import type {PropertyTime} from '../../../hooks/phone/usePropertyTime';
 import type {Theme} from '../../../themes/Theme';
 import {useStyles} from '../../../themes/ThemeContext';
-import {RemoveLateCheckoutDialog} from './RemoveLateCheckoutDialog';
+import {LateCheckoutRemoval} from './LateCheckoutRemoval';
 
 const SHORTCUT_HOURS = [1, 2, 3];
 
@@ -55,6 +55,18 @@ export function LateCheckoutSheet({
   const setWallClock = (newDate: string, newTime: string): void =>
     setCheckout(DateTime.fromISO(`${newDate}T${newTime}`, {zone}));
 
+  // Not a nested dialog: iOS leaves a modal on screen when it closes together with one that it presents.
+  if (isRemoving) {
+    return (
+      <Sheet title={t('lateCheckout.removeTitle')} onClose={onClose}>
+        <LateCheckoutRemoval
+          stay={stay}
+          onRemoved={onClose}
+          onCancel={() => setIsRemoving(false)}
+        />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={t('lateCheckout.title')} onClose={onClose}>
       <AppText size="small" tone="neutral" style={styles.message}>
@@ -102,13 +114,6 @@ export function LateCheckoutSheet({
           label={t('lateCheckout.remove')}
           variant="text"
           onPress={() => setIsRemoving(true)}
-        />
-      )}
-      {isRemoving && (
-        <RemoveLateCheckoutDialog
-          stay={stay}
-          onRemoved={onClose}
-          onClose={() => setIsRemoving(false)}
         />
       )}
     </Sheet>
