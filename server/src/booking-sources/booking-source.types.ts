@@ -95,6 +95,8 @@ export interface ReadContext {
   tokenStore: TokenStore;
   requestLimiter: RequestLimiter;
   knownStays: KnownStay[];
+  /** Counts the connections of all hosts to this provider. */
+  countConnections(): Promise<number>;
 }
 
 export interface CredentialField {

@@ -9,7 +9,7 @@ import type {
   SourceSnapshot,
 } from '../booking-sources/booking-source.types';
 import {Clock} from '../clock/clock';
-import type {Connection} from '../connections/connection.entity';
+import {Connection} from '../connections/connection.entity';
 import {CredentialCipher} from '../crypto/credential-cipher';
 import {hashToken} from '../crypto/tokens';
 import {ProviderRequestLimiter} from './provider-request-limiter.service';
@@ -71,6 +71,10 @@ export class SourceReader {
         getAccountDigest(source, credential),
       ),
       requestLimiter: this.requestLimiter,
+      countConnections: () =>
+        this.dataSource.manager.countBy(Connection, {
+          provider: source.description.id,
+        }),
     });
   }
 

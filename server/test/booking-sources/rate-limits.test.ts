@@ -32,10 +32,26 @@ describe('poll interval', () => {
     expect((await connection.readSnapshot()).pollIntervalMs).toBe(28_800);
   });
 
-  test('is at most 60 s', () => {
+  test('is at most 60 s', async () => {
     const limit = {scope: 'account', requestCount: 5, windowMs: 1_000} as const;
 
-    expect(getPollIntervalMs(1_000, [limit])).toBe(60_000);
+    expect(
+      await getPollIntervalMs(1_000, [limit], {
+        countConnections: async () => 1,
+      }),
+    ).toBe(60_000);
+  });
+
+  test('keeps the polls of all connections within half the limit of the address', async () => {
+    const limit = {
+      scope: 'address',
+      requestCount: 200,
+      windowMs: 10_000,
+    } as const;
+
+    expect(
+      await getPollIntervalMs(2, [limit], {countConnections: async () => 500}),
+    ).toBe(100_000);
   });
 });
 

@@ -91,6 +91,7 @@ export class TestConnection {
         acquirePermit: async quota => void this.acquiredQuotas.push(quota),
       },
       knownStays: [...this.knownStays.values()],
+      countConnections: async () => 1,
     });
     for (const stay of snapshot.stays) {
       if (stay.status === 'confirmed') {

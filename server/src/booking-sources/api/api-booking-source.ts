@@ -59,9 +59,10 @@ export class ApiBookingSource implements BookingSource {
     );
     const {units, bookings} = await this.provider.readAccount(reader, window);
     // Lookups are occasional, so they do not count toward the poll interval.
-    const pollIntervalMs = getPollIntervalMs(
+    const pollIntervalMs = await getPollIntervalMs(
       reader.requestCount,
       this.provider.rateLimits,
+      context,
     );
     if (
       units.length === 0 &&

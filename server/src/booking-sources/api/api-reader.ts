@@ -7,8 +7,8 @@ import type {Booking} from './api-provider.types';
 import type {SendRequest} from './oauth-session';
 import {parseResponse} from './parse-response';
 
-// Ends the read when a provider ignores the paging parameters.
-const MAX_PAGE_COUNT = 100;
+// Ends the read when a provider ignores the paging parameters. 2,000 properties can fill 200 pages.
+const MAX_PAGE_COUNT = 500;
 
 const recordSchema = z.looseObject({});
 

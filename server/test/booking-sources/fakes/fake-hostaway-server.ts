@@ -90,10 +90,9 @@ export class FakeHostawayServer extends FakeProviderServer {
       bookings.findIndex(
         booking => String(booking.id) === query.get('afterId'),
       ) + 1;
-    const reservations = bookings.map(booking =>
+    return createList(bookings, offset, query.get('limit'), booking =>
       this.renderReservation(booking, query),
     );
-    return createList(reservations, offset, query.get('limit'));
   }
 
   private getReservation(id: string, query: URLSearchParams): FakeReply {
@@ -168,13 +167,14 @@ function parseHour(time: string | undefined): number | null {
   return time ? Number.parseInt(time, 10) : null;
 }
 
-function createList(
-  items: object[],
+function createList<Item extends object>(
+  items: Item[],
   offset = 0,
   limitText: string | null = null,
+  renderItem = (item: Item): object => item,
 ): FakeReply {
   const limit = Number(limitText ?? DEFAULT_LIMIT);
-  const result = items.slice(offset, offset + limit);
+  const result = items.slice(offset, offset + limit).map(renderItem);
   return {
     status: 200,
     body: {status: 'success', result, count: items.length, limit, offset},
