@@ -1,10 +1,5 @@
 import type {OutgoingHttpHeaders, ServerResponse} from 'node:http';
-import {
-  HttpStatus,
-  Injectable,
-  type OnModuleDestroy,
-  type OnModuleInit,
-} from '@nestjs/common';
+import {HttpStatus, Injectable, type OnModuleDestroy} from '@nestjs/common';
 import type {FastifyReply} from 'fastify';
 import {
   HOST_TOPICS,
@@ -12,6 +7,7 @@ import {
   type StreamNotification,
 } from './stream-event';
 
+const PING: StreamEvent = {name: 'ping'};
 const PING_INTERVAL_MS = 25_000;
 /** A client with this much unread output has stopped reading. */
 const MAX_BUFFERED_BYTES = 64 * 1024;
@@ -28,31 +24,19 @@ function writeEvent(stream: ServerResponse, event: StreamEvent): void {
   }
 }
 
-/** This instance's open event streams. It keeps only the raw response of each, and one timer for all. */
+/** This instance's open event streams. It keeps only the raw response of each. */
 @Injectable()
-export class StreamRegistry implements OnModuleInit, OnModuleDestroy {
+export class StreamRegistry implements OnModuleDestroy {
   private readonly subscriberByStream = new Map<ServerResponse, Subscriber>();
   private readonly streamsByRecipientId = new Map<
     string,
     Set<ServerResponse>
   >();
-  private pingTimer?: NodeJS.Timeout;
   private isShuttingDown = false;
-
-  onModuleInit(): void {
-    this.pingTimer = setInterval(
-      () =>
-        this.subscriberByStream.forEach((_subscriber, stream) =>
-          writeEvent(stream, {name: 'ping'}),
-        ),
-      PING_INTERVAL_MS,
-    );
-  }
 
   /** Open streams would keep the HTTP server from closing. */
   onModuleDestroy(): void {
     this.isShuttingDown = true;
-    clearInterval(this.pingTimer);
     this.subscriberByStream.forEach((_subscriber, stream) => stream.destroy());
   }
 
@@ -70,7 +54,7 @@ export class StreamRegistry implements OnModuleInit, OnModuleDestroy {
       'x-accel-buffering': 'no',
     });
     this.addStream(stream, subscriber);
-    writeEvent(stream, {name: 'ping'});
+    writeEvent(stream, PING);
   }
 
   deliverNotification({recipientId, event}: StreamNotification): void {
@@ -112,7 +96,12 @@ export class StreamRegistry implements OnModuleInit, OnModuleDestroy {
       const streams = this.streamsByRecipientId.get(recipientId) ?? new Set();
       this.streamsByRecipientId.set(recipientId, streams.add(stream));
     }
-    stream.on('close', () => this.removeStream(stream, subscriber));
+    // One timer for all streams would block the event loop with thousands of writes at once.
+    const pingTimer = setInterval(writeEvent, PING_INTERVAL_MS, stream, PING);
+    stream.on('close', () => {
+      clearInterval(pingTimer);
+      this.removeStream(stream, subscriber);
+    });
   }
 
   private removeStream(stream: ServerResponse, subscriber: Subscriber): void {

@@ -32,6 +32,7 @@ const IS_PRE_CHECKOUT_SYNC_DUE = `due.id IN (
 export interface SyncLease {
   connectionId: string;
   leaseId: string;
+  hasWebhook: boolean;
 }
 
 /**
@@ -146,7 +147,9 @@ export class SyncQueue {
         leaseExpiresAt: () => `now() + interval '${LEASE_DURATION}'`,
       })
       .where(condition, parameters)
-      .returning('id AS "connectionId", lease_id AS "leaseId"')
+      .returning(
+        'id AS "connectionId", lease_id AS "leaseId", webhook_token IS NOT NULL AS "hasWebhook"',
+      )
       .execute();
     return result.raw as SyncLease[];
   }

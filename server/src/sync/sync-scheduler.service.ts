@@ -14,6 +14,9 @@ import {type SyncLease, SyncQueue} from './sync-queue.service';
 import {SyncRunner} from './sync-runner.service';
 
 const CLAIM_INTERVAL_MS = 1000;
+/** A tick spreads its syncs over this time, so that their CPU time does not delay requests. */
+const START_WINDOW_MS = 800;
+const MAX_START_INTERVAL_MS = 20;
 const LEASE_RENEWAL_INTERVAL_MS = 4000;
 const COMPLETION_CHECK_INTERVAL_MS = 100;
 
@@ -87,11 +90,22 @@ export class SyncScheduler implements OnModuleInit, BeforeApplicationShutdown {
     const providerIds = this.registry
       .listSources()
       .map(source => source.description.id);
-    for (const lease of await this.queue.claimDueSyncs(
+    const leases = await this.queue.claimDueSyncs(
       providerIds,
       this.clock.getNow(),
-    )) {
+    );
+    const intervalMs = Math.min(
+      START_WINDOW_MS / leases.length,
+      MAX_START_INTERVAL_MS,
+    );
+    // A webhook has to wait for its connection's lease, so those connections start first.
+    leases.sort(
+      (first, second) => Number(second.hasWebhook) - Number(first.hasWebhook),
+    );
+    // On a busy instance these timers fire late, which postpones the next claim.
+    for (const lease of leases) {
       void this.startSync(lease);
+      await delay(intervalMs);
     }
   }
 

@@ -17,14 +17,15 @@ export interface FeedOptions {
   timeoutMs: number;
 }
 
+export function createFeedClient(timeoutMs: number): AxiosInstance {
+  return createHttpClient({timeoutMs, maxResponseBytes: MAX_FEED_BYTES});
+}
+
 export async function downloadFeed(
+  client: AxiosInstance,
   feedUrl: string,
-  {allowedHosts, timeoutMs}: FeedOptions,
+  allowedHosts: string[],
 ): Promise<string> {
-  const client = createHttpClient({
-    timeoutMs,
-    maxResponseBytes: MAX_FEED_BYTES,
-  });
   let url = parseFeedUrl(feedUrl, allowedHosts);
   // Redirects are followed here so that an allowed host cannot pass on its exemption.
   for (

@@ -1,10 +1,15 @@
+import type {AxiosInstance} from 'axios';
 import type {
   BookingSource,
   Credential,
   ReadContext,
   SourceSnapshot,
 } from '../booking-source.types';
-import {downloadFeed, type FeedOptions} from './download-feed';
+import {
+  createFeedClient,
+  downloadFeed,
+  type FeedOptions,
+} from './download-feed';
 import {FEED_PROPERTY_ID, getFeedStays} from './feed-stays';
 import {parseFeedUrl} from './feed-url';
 import {icalDescription} from './ical.description';
@@ -15,7 +20,11 @@ const POLL_INTERVAL_MS = 2 * 60_000;
 export class IcalBookingSource implements BookingSource {
   readonly description = icalDescription;
 
-  constructor(private readonly options: FeedOptions) {}
+  private readonly client: AxiosInstance;
+
+  constructor(private readonly options: FeedOptions) {
+    this.client = createFeedClient(options.timeoutMs);
+  }
 
   parseCredential(input: Credential): Credential {
     return {
@@ -30,8 +39,9 @@ export class IcalBookingSource implements BookingSource {
 
   async readSnapshot(context: ReadContext): Promise<SourceSnapshot> {
     const text = await downloadFeed(
+      this.client,
       context.credential.feedUrl ?? '',
-      this.options,
+      this.options.allowedHosts,
     );
     const property = {
       externalId: FEED_PROPERTY_ID,
