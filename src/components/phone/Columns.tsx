@@ -3,13 +3,21 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Theme} from '../../themes/Theme';
 import {useStyles} from '../../themes/ThemeContext';
 
-/** Below this width, at normal text size, a column's label no longer fits on one line. */
-const MIN_COLUMN_WIDTH_DP = 136;
+const DEFAULT_MIN_WIDTH_DP = 136;
 
-/** Children of equal width, side by side, or stacked when the text is too large for that. */
-export function Columns({children}: {children: ReactNode}): ReactElement {
+interface ColumnsProps {
+  /** The width that a child needs at normal text size. */
+  minWidthDp?: number;
+  children: ReactNode;
+}
+
+/** Children of equal width, side by side, or stacked when they do not fit. */
+export function Columns({
+  minWidthDp = DEFAULT_MIN_WIDTH_DP,
+  children,
+}: ColumnsProps): ReactElement {
   const styles = useStyles(createStyles);
-  const minWidth = MIN_COLUMN_WIDTH_DP * useWindowDimensions().fontScale;
+  const minWidth = minWidthDp * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {Children.map(

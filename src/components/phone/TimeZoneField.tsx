@@ -61,13 +61,7 @@ function TimeZoneSheet(props: TimeZoneSheetProps): ReactElement {
   });
 
   const orderedTimeZones = timeZones.data
-    ? [
-        ...new Set([
-          props.selectedValue || systemTimeZone,
-          systemTimeZone,
-          ...timeZones.data,
-        ]),
-      ]
+    ? orderTimeZones(timeZones.data, props.selectedValue, systemTimeZone)
     : [];
   const options = orderedTimeZones
     .filter(timeZone => matchesSearch(timeZone, searchText))
@@ -96,6 +90,24 @@ function TimeZoneSheet(props: TimeZoneSheetProps): ReactElement {
       }
     />
   );
+}
+
+/** The selected zone first, then the phone's zone and its region, then the others. */
+function orderTimeZones(
+  timeZones: string[],
+  selectedZone: string,
+  phoneZone: string,
+): string[] {
+  const [region] = phoneZone.split('/');
+  const regionZones = timeZones.filter(timeZone => timeZone.startsWith(region));
+  return [
+    ...new Set([
+      selectedZone || phoneZone,
+      phoneZone,
+      ...regionZones,
+      ...timeZones,
+    ]),
+  ];
 }
 
 /** `America/New_York` is labeled `New York` and described as `America`. */

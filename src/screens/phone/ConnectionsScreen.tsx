@@ -14,11 +14,9 @@ import {TabScreen} from '../../components/phone/TabScreen';
 import {useConnectionList} from '../../hooks/phone/useConnectionQueries';
 import {usePropertyTime} from '../../hooks/phone/usePropertyTime';
 import type {PhoneNavigation} from '../../navigation/PhoneRoutes';
-import {joinDetails} from '../../services/phone/DisplayNames';
 import type {Theme} from '../../themes/Theme';
 import {useStyles} from '../../themes/ThemeContext';
 import {
-  describeCounts,
   describeLastSync,
   describeSource,
   getConnectionStatus,
@@ -69,10 +67,15 @@ function ConnectionCard({connection}: {connection: Connection}): ReactElement {
   const details: SummaryDetail[] = [
     {
       icon: KIND_ICONS[connection.kind],
-      text: joinDetails([
-        describeSource(connection, t),
-        describeCounts(connection, t),
-      ]),
+      text: describeSource(connection, t),
+    },
+    {
+      icon: 'home-outline',
+      text: t('counts.properties', {count: connection.propertyCount}),
+    },
+    {
+      icon: 'television',
+      text: t('counts.devices', {count: connection.deviceCount}),
     },
     {icon: 'sync', text: describeLastSync(connection, time, t)},
   ];

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -12,6 +11,7 @@ import {FormScreen} from '../../components/phone/FormScreen';
 import {PropertyTimeFields} from '../../components/phone/PropertyTimeFields';
 import {QueryScreen} from '../../components/phone/QueryScreen';
 import {TextField} from '../../components/phone/TextField';
+import {useCloseScreen} from '../../hooks/phone/useCloseScreen';
 import {useCommand} from '../../hooks/phone/useCommand';
 import {useToast} from '../../hooks/phone/usePhoneRuntime';
 import {useProperty} from '../../hooks/phone/usePropertyQueries';
@@ -39,7 +39,7 @@ function PropertySettingsForm({
   property: PropertyDetail;
 }): ReactElement {
   const {t} = useTranslation(['setup', 'host']);
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   // A booking system names its own properties.
   const isRenamable = property.connection.provider === FEED_PROVIDER_ID;
@@ -62,7 +62,7 @@ function PropertySettingsForm({
     async onSubmit(request) {
       await save.mutateAsync(request);
       showToast(t('property.saved'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -59,7 +59,7 @@ it('masks a secret field', async () => {
 it('returns to the provider list', async () => {
   await openProviderForm(HOSTAWAY);
 
-  await press('Channel manager, Hostaway');
+  await press('Booking system, Hostaway');
 
   expect(screen.getByRole('button', {name: ICAL.name})).toBeOnTheScreen();
 });

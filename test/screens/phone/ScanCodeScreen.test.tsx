@@ -1,3 +1,4 @@
+import {focusManager} from '@tanstack/react-query';
 import {act, screen} from '@testing-library/react-native';
 import {
   CODE_EXPIRED,
@@ -27,6 +28,12 @@ async function openScanner(
 
 async function scanText(phone, text: string) {
   act(() => phone.qrScanner.scanText(text));
+  await advanceTime(100);
+}
+
+async function returnToForeground() {
+  act(() => focusManager.setFocused(false));
+  act(() => focusManager.setFocused(true));
   await advanceTime(100);
 }
 
@@ -86,6 +93,25 @@ describe('without the camera', () => {
     await press('Open Settings');
 
     expect(phone.openAppSettings).toHaveBeenCalled();
+  });
+
+  it('starts the camera after access is granted in the settings', async () => {
+    const phone = await openScanner('denied');
+    await press('Open Settings');
+    phone.qrScanner.permission = 'granted';
+
+    await returnToForeground();
+
+    expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+  });
+
+  it('does not ask again when the permission prompt closes', async () => {
+    const phone = await openScanner('denied');
+    const requestPermission = jest.spyOn(phone.qrScanner, 'requestPermission');
+
+    await returnToForeground();
+
+    expect(requestPermission).not.toHaveBeenCalled();
   });
 
   it('says that the phone has none', async () => {

@@ -1,7 +1,7 @@
 import {setNestedObjectValues} from 'formik';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import type {Provider} from '../../../api/generated';
 import {Banner} from '../../../components/phone/Banner';
 import {Button} from '../../../components/phone/Button';
@@ -38,7 +38,7 @@ export function ConnectionForm({
       form={form}
       footer={<ConnectionFormFooter provider={provider} form={form} />}>
       <SelectField
-        label={t(`kinds.${provider.kind}.name`)}
+        label={t('link.connection')}
         valueLabel={provider.name}
         icon="pencil-outline"
         onPress={onChangeProvider}
@@ -110,15 +110,19 @@ function ConnectionFormFooter({
           variant="secondary"
           isLoading={test.isPending}
           isDisabled={isSubmitting}
+          style={styles.button}
           onPress={startTest}
         />
         <Button
           label={t('host:actions.save')}
           isLoading={isSubmitting}
           isDisabled={test.isPending}
+          style={styles.button}
           onPress={saveConnection}
         />
       </Columns>
     </>
   );
 }
+
+const styles = StyleSheet.create({button: {flexGrow: 1}});

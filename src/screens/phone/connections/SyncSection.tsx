@@ -10,13 +10,10 @@ import {useCommand} from '../../../hooks/phone/useCommand';
 import {useErrorMessage} from '../../../hooks/phone/useErrorMessage';
 import {useToast} from '../../../hooks/phone/usePhoneRuntime';
 import {usePropertyTime} from '../../../hooks/phone/usePropertyTime';
+import {joinDetails} from '../../../services/phone/DisplayNames';
 import type {Theme} from '../../../themes/Theme';
 import {useStyles} from '../../../themes/ThemeContext';
-import {
-  describeCounts,
-  describeLastSync,
-  getConnectionStatus,
-} from './connectionTexts';
+import {describeLastSync, getConnectionStatus} from './connectionTexts';
 import {SOURCE_READ_TIMEOUT_MS} from './credentialForm';
 
 export function SyncSection({
@@ -30,6 +27,10 @@ export function SyncSection({
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const status = getConnectionStatus(connection, t);
+  const counts = joinDetails([
+    t('counts.properties', {count: connection.propertyCount}),
+    t('counts.devices', {count: connection.deviceCount}),
+  ]);
   const sync = useCommand(async client => {
     const {data} = await syncConnection({
       client,
@@ -49,7 +50,7 @@ export function SyncSection({
         icon={status.icon}
         tone={status.tone}
         title={status.label}
-        subtitle={`${describeLastSync(connection, time, t)}\n${describeCounts(connection, t)}`}
+        subtitle={`${describeLastSync(connection, time, t)}\n${counts}`}
       />
       <View style={styles.actions}>
         {sync.isError && (

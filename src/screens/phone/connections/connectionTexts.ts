@@ -7,7 +7,6 @@ import type {
 import type {IconName} from '../../../components/Icon';
 import type {Status} from '../../../components/phone/ListRow';
 import type {PropertyTime} from '../../../hooks/phone/usePropertyTime';
-import {joinDetails} from '../../../services/phone/DisplayNames';
 
 export const KIND_ICONS: Record<ConnectionKind, IconName> = {
   channelManager: 'swap-horizontal',
@@ -36,17 +35,6 @@ export function describeLastSync(
   return lastSyncAt
     ? t('connection.synced', {age: time.formatAge(lastSyncAt)})
     : t('connection.notSynced');
-}
-
-/** `3 properties · 5 TVs`. */
-export function describeCounts(
-  connection: Connection,
-  t: TFunction<'setup'>,
-): string {
-  return joinDetails([
-    t('counts.properties', {count: connection.propertyCount}),
-    t('counts.devices', {count: connection.deviceCount}),
-  ]);
 }
 
 /** The provider's name, or its type where the connection already has the provider's name. */

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
   updateGuestScreen,
@@ -7,6 +6,7 @@ import {
   type Wifi,
 } from '../../../api/generated';
 import {zGuestScreenUpdate} from '../../../api/generated/zod.gen';
+import {useCloseScreen} from '../../../hooks/phone/useCloseScreen';
 import {useCommand} from '../../../hooks/phone/useCommand';
 import {useToast} from '../../../hooks/phone/usePhoneRuntime';
 import {useZodForm, type ZodForm} from '../../../hooks/phone/useZodForm';
@@ -24,7 +24,7 @@ export function useGuestScreenForm(
   {wifi, hostNote, language, clockFormat, hiddenPackageNames}: GuestScreen,
 ): ZodForm<GuestScreenFormValues> {
   const {t} = useTranslation('setup');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const save = useCommand((client, body: GuestScreenUpdate) =>
     updateGuestScreen({client, path: {id: propertyId}, body}),
@@ -54,7 +54,7 @@ export function useGuestScreenForm(
     async onSubmit(request) {
       await save.mutateAsync(request);
       showToast(t('guestScreen.saved'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 }

@@ -41,11 +41,7 @@ export function ClearingNotice({
     <Banner
       tone={clearing.when === 'now' ? 'warning' : 'accent'}
       icon="broom"
-      message={
-        moment
-          ? t('link.clearingAt', {notice: notice.replace(/\.$/, ''), moment})
-          : notice
-      }
+      message={moment ? `${notice}\n${moment}` : notice}
     />
   );
 }

@@ -93,6 +93,10 @@ export function LinkForm({
     </>
   ) : (
     <>
+      {/* Beside the button, so that no scrolling hides it. */}
+      {target.property && (
+        <ClearingNotice query={propertyPreview} property={target.property} />
+      )}
       {link.isError && form.submitError && (
         <Banner tone="error" message={form.submitError} />
       )}
@@ -116,9 +120,6 @@ export function LinkForm({
       />
       <ConnectionField connections={connections} target={target} />
       <PropertyField target={target} />
-      {target.property && !problem && (
-        <ClearingNotice query={propertyPreview} property={target.property} />
-      )}
       <TextField
         name="roomLabel"
         label={t('link.roomLabel')}

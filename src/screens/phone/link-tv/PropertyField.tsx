@@ -71,7 +71,7 @@ function PropertySheet({
         description:
           property.deviceCount > 0
             ? t('counts.devices', {count: property.deviceCount})
-            : undefined,
+            : t('link.noDevices'),
       }))}
       selectedValue={target.property?.id ?? null}
       search={{text: searchText, onChange: setSearchText}}

@@ -1,19 +1,17 @@
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {IconBadge} from '../../../components/IconBadge';
 import {Button} from '../../../components/phone/Button';
 import {Spinner} from '../../../components/phone/Spinner';
 import {useDependencies} from '../../../hooks/phone/usePhoneRuntime';
-import type {QrScanner} from '../../../native/phone/QrScanner';
 import type {Theme} from '../../../themes/Theme';
 import {useStyles} from '../../../themes/ThemeContext';
 import {darkTheme} from '../../../themes/themes';
-
-import Svg, {Path} from 'react-native-svg';
+import {useCameraPermission} from './useCameraPermission';
 
 const CORNERS_PATH =
   'M2 22V14A12 12 0 0 1 14 2H22M78 2H86A12 12 0 0 1 98 14V22M98 78V86A12 12 0 0 1 86 98H78M22 98H14A12 12 0 0 1 2 86V78';
@@ -26,8 +24,8 @@ export function Viewfinder({
 }): ReactElement {
   const {t} = useTranslation('setup');
   const styles = useStyles(createStyles);
-  const {qrScanner, openAppSettings} = useDependencies();
-  const permission = useCameraPermission();
+  const {qrScanner} = useDependencies();
+  const {status: permission, openSettings} = useCameraPermission();
 
   if (permission === 'denied' || permission === 'unavailable') {
     return (
@@ -48,7 +46,7 @@ export function Viewfinder({
             label={t('scan.openSettings')}
             variant="secondary"
             isCompact
-            onPress={() => openAppSettings()}
+            onPress={openSettings}
           />
         )}
       </Card>
@@ -78,19 +76,6 @@ export function Viewfinder({
       )}
     </View>
   );
-}
-
-/** Undefined until the host answers. It is read again when the app returns from the system's settings. */
-function useCameraPermission():
-  Awaited<ReturnType<QrScanner['requestPermission']>> | undefined {
-  const {qrScanner} = useDependencies();
-  const {data, isError} = useQuery({
-    queryKey: ['cameraPermission'],
-    networkMode: 'always',
-    gcTime: 0,
-    queryFn: () => qrScanner.requestPermission(),
-  });
-  return isError ? 'unavailable' : data;
 }
 
 const createStyles = ({colors, radii, spacing}: Theme) =>

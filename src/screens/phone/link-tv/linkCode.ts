@@ -13,7 +13,7 @@ export function formatLinkCode(code: string): string {
   return `${code.slice(0, 4)} ${code.slice(4)}`;
 }
 
-export type LinkCodeProblem =
+type LinkCodeProblem =
   'linkCodeExpired' | 'linkCodeUnknown' | 'deviceLinkedElsewhere';
 
 /** Returns null when a request with the same code can still succeed. */

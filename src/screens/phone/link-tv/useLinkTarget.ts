@@ -42,7 +42,10 @@ export function useLinkTarget(
 
   const properties = usePropertyList({connectionId: connection?.id});
   const soleProperty =
-    connection && !properties.isPlaceholderData && properties.data?.length === 1
+    connection &&
+    !properties.isPlaceholderData &&
+    !properties.hasNextPage &&
+    properties.data?.length === 1
       ? properties.data[0]
       : null;
 

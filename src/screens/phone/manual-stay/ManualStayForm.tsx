@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -18,6 +17,7 @@ import {FormScreen} from '../../../components/phone/FormScreen';
 import {ListRow} from '../../../components/phone/ListRow';
 import {Section} from '../../../components/phone/Section';
 import {TextField} from '../../../components/phone/TextField';
+import {useCloseScreen} from '../../../hooks/phone/useCloseScreen';
 import {useCommand} from '../../../hooks/phone/useCommand';
 import {useToast} from '../../../hooks/phone/usePhoneRuntime';
 import {usePropertyTime} from '../../../hooks/phone/usePropertyTime';
@@ -35,6 +35,8 @@ import {
   moveArrivalDate,
 } from './stayValues';
 
+const MIN_DATE_FIELD_WIDTH_DP = 156;
+
 interface ManualStayFormProps {
   title: string;
   property: PropertyDetail;
@@ -48,7 +50,7 @@ export function ManualStayForm({
   stay,
 }: ManualStayFormProps): ReactElement {
   const {t} = useTranslation('setup');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const time = usePropertyTime(property.timeZone);
   const {timeZone} = time.format;
@@ -73,7 +75,7 @@ export function ManualStayForm({
     async onSubmit(request) {
       await save.mutateAsync(request);
       showToast(t(stay ? 'stay.saved' : 'stay.added'));
-      navigation.goBack();
+      closeScreen();
     },
   });
   const {values, setValues} = form.formik;
@@ -97,7 +99,7 @@ export function ManualStayForm({
         autoComplete="off"
         autoCorrect={false}
       />
-      <Columns>
+      <Columns minWidthDp={MIN_DATE_FIELD_WIDTH_DP}>
         <DateTimeField
           mode="date"
           label={t('stay.arrivalDate')}
@@ -110,7 +112,7 @@ export function ManualStayForm({
           label={t('property.checkInTime')}
         />
       </Columns>
-      <Columns>
+      <Columns minWidthDp={MIN_DATE_FIELD_WIDTH_DP}>
         <FormDateTimeField
           name="departureDate"
           mode="date"

@@ -1,0 +1,102 @@
+import {buildLinkPreview, LINK_CODE} from '../../test/support/setupFactories';
+import {CHECKOUT_TIME, test} from '../support/fixtures';
+import {
+  LOCALES,
+  LONG_NAME,
+  matchPrefix,
+  restartApp,
+  setRefusal,
+  setReply,
+} from './phone-setup-support';
+
+const PREVIEW_PATH = '/link/preview';
+const LINK_PATH = `link/${LINK_CODE}`;
+
+for (const {locale, texts, hostTexts, capture} of LOCALES) {
+  test.describe(locale, () => {
+    test('the scanner', async ({openPhone, host, home: _home}) => {
+      const phone = await openPhone({sessionToken: host.sessionToken, locale});
+      await phone.tap(hostTexts.properties.linkTv);
+      await capture(phone, 'scan', texts.scan.title);
+
+      await phone.scanQrCode('https://example.com/menu');
+      await capture(phone, 'scan-foreign', texts.scan.foreignCode);
+
+      for (const permission of ['denied', 'unavailable'] as const) {
+        await phone.page.reload();
+        await phone.getButton(hostTexts.properties.linkTv).waitFor();
+        await phone.page.evaluate(
+          value => (window.phoneControls!.scanner.permission = value),
+          permission,
+        );
+        await phone.tap(hostTexts.properties.linkTv);
+        await capture(
+          phone,
+          `scan-${permission}`,
+          texts.scan[`${permission}Title`],
+        );
+      }
+    });
+
+    test('before the link form', async ({openPhone, host}) => {
+      const phone = await openPhone({sessionToken: host.sessionToken, locale});
+      await setReply(phone, PREVIEW_PATH, null);
+      await restartApp(phone, LINK_PATH);
+      await capture(phone, 'link-loading', texts.link.title);
+
+      await setRefusal(phone, PREVIEW_PATH, 429, 'rateLimited');
+      await restartApp(phone, LINK_PATH);
+      await capture(phone, 'link-error', hostTexts.states.errorTitle);
+
+      await setRefusal(phone, PREVIEW_PATH, 410, 'linkCodeExpired');
+      await restartApp(phone, LINK_PATH);
+      await capture(phone, 'link-expired', texts.errors.linkCodeExpired);
+
+      await setReply(phone, PREVIEW_PATH, buildLinkPreview());
+      await restartApp(phone, LINK_PATH);
+      await capture(phone, 'link-no-connection', texts.link.noConnectionTitle);
+    });
+
+    test('the link form', async ({openPhone, host, hostaway}) => {
+      ['Harbour House', 'Dune Cottage', LONG_NAME].forEach((name, index) =>
+        hostaway.addUnit({id: index + 1, name}),
+      );
+      await host.connectProvider(hostaway);
+      const phone = await openPhone({sessionToken: host.sessionToken, locale});
+      await setReply(
+        phone,
+        PREVIEW_PATH,
+        buildLinkPreview({clearing: {when: 'atCheckout', at: CHECKOUT_TIME}}),
+      );
+      await restartApp(phone, LINK_PATH);
+      const propertyField = matchPrefix(`${texts.link.property}, `);
+      await phone.tap(propertyField);
+      await capture(phone, 'link-properties', 'Dune Cottage');
+
+      await phone.page.getByRole('radio', {name: 'Harbour House'}).click();
+      await phone.fill(texts.link.roomLabel, 'Loft');
+      await capture(phone, 'link', texts.link.found);
+
+      await setRefusal(phone, '/link', 410, 'linkCodeExpired');
+      await phone.tap(texts.link.submit);
+      await capture(phone, 'link-expired-late', texts.errors.linkCodeExpired);
+
+      await phone.tap(texts.link.scanAgain);
+      await capture(phone, 'link-rescan', texts.scan.title);
+
+      await setReply(
+        phone,
+        PREVIEW_PATH,
+        buildLinkPreview({
+          model: 'Sony BRAVIA XR-65A95L 4K Google TV',
+          missingRights: ['clearApps'],
+          linkedPropertyName: 'Dune Cottage',
+          clearing: {when: 'now', at: null},
+        }),
+      );
+      await restartApp(phone, LINK_PATH);
+      await phone.choose(propertyField, LONG_NAME);
+      await capture(phone, 'link-warnings', hostTexts.clearing.now);
+    });
+  });
+}
