@@ -36,7 +36,7 @@ export class CheckoutOverride {
   @Column('timestamptz')
   requestedAt!: Date;
 
-  /** Set only for `guestScheduled`. */
+  /** Set only for `guestScheduled`, where null restores the booking's own checkout. */
   @Column('timestamptz', {nullable: true})
   checkoutAt!: Date | null;
 }

@@ -30,24 +30,35 @@ export function getBookedEnd(times: BookedTimes): Date {
     : plannedEnd;
 }
 
-/** Rule 7. `overrides` is in `requestedAt` order. */
+/**
+ * Rule 7. `overrides` is in `requestedAt` order. An override that lies before the arrival is
+ * void: it comes from a TV with an outdated schedule, and must not end a later booking.
+ */
 export function getEffectiveCheckout(
-  times: BookedTimes,
+  times: BookedTimes & Pick<Reservation, 'arrivalAt'>,
   overrides: OverrideEntry[],
 ): EffectiveCheckout {
   let immediate: EffectiveCheckout | null = null;
   let scheduled: EffectiveCheckout | null = null;
 
+  const createCheckout = (
+    checkoutAt: Date | null,
+    checkoutTrigger: CheckoutTrigger,
+  ): EffectiveCheckout | null =>
+    checkoutAt !== null && checkoutAt >= times.arrivalAt
+      ? {checkoutAt, checkoutTrigger}
+      : null;
+
   for (const {source, requestedAt, checkoutAt} of overrides) {
     switch (source) {
       case 'guestNow':
-        immediate ??= {checkoutAt: requestedAt, checkoutTrigger: 'guest'};
+        immediate ??= createCheckout(requestedAt, 'guest');
         break;
       case 'hostNow':
-        immediate ??= {checkoutAt: requestedAt, checkoutTrigger: 'host'};
+        immediate ??= createCheckout(requestedAt, 'host');
         break;
       case 'guestScheduled':
-        scheduled = checkoutAt && {checkoutAt, checkoutTrigger: 'guest'};
+        scheduled = createCheckout(checkoutAt, 'guest');
         break;
       case 'extension':
         if (scheduled !== null && scheduled.checkoutAt > requestedAt) {

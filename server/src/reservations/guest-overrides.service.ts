@@ -7,6 +7,7 @@ import {
 } from '../common/api-exception';
 import {Device} from '../devices/device.entity';
 import type {OverrideRequestDto} from './checkout-override.dto';
+import {getPlannedEnd} from './effective-checkout';
 import {ReservationWriter} from './reservation-writer.service';
 
 @Injectable()
@@ -41,13 +42,15 @@ export class GuestOverridesService {
         throw createNotFoundException('Stay');
       }
       const now = this.clock.getNow();
+      const isEarlyCheckout =
+        isScheduled && checkoutAt !== null && checkoutAt < getPlannedEnd(stay);
       await this.writer.saveOverride(manager, stay, {
         id,
         deviceId,
         source,
         // A TV whose clock is ahead must neither delay the other TVs nor outrank later requests.
         requestedAt: requestedAt < now ? requestedAt : now,
-        checkoutAt: isScheduled ? checkoutAt : null,
+        checkoutAt: isEarlyCheckout ? checkoutAt : null,
       });
     });
   }
