@@ -2,7 +2,7 @@ import type {SourceStay} from '../booking-sources/booking-source.types';
 import {getBookedEnd} from '../reservations/effective-checkout';
 import type {Reservation} from '../reservations/reservation.entity';
 import {compareStays} from '../reservations/stay-timeline';
-import type {PlannedProperty} from './plan-reported-stay';
+import {hasStarted, type PlannedProperty} from './plan-reported-stay';
 import {getLocalDate} from './resolve-stay-times';
 
 export interface StayMatchInput {
@@ -28,9 +28,11 @@ export function matchStays({
   isFeed,
   now,
 }: StayMatchInput): StayMatches {
-  // A booking that moved to a later period has several reservations; the last one is current.
+  // Of several reservations with one identifier, the one that ends last is current.
   const storedByExternalId = new Map(
-    storedStays.toSorted(compareStays).map(stay => [stay.externalId, stay]),
+    storedStays
+      .toSorted(compareBookedEnds)
+      .map(stay => [stay.externalId, stay]),
   );
   const listedIds = new Set<string | null>(
     sourceStays.map(stay => stay.externalId),
@@ -40,24 +42,57 @@ export function matchStays({
   );
 
   const matches = new Map<SourceStay, Reservation>();
+  const duplicateStays: Reservation[] = [];
   for (const source of sourceStays) {
-    const stored =
-      storedByExternalId.get(source.externalId) ??
-      [...unlistedStays].find(
-        stay =>
-          isFeed &&
-          canAdoptIdentifier(stay, source, now) &&
-          isSameFeedStay(source, stay, property.timeZone),
-      );
-    if (stored !== undefined) {
-      matches.set(source, stored);
-      unlistedStays.delete(stored);
+    const listed = storedByExternalId.get(source.externalId);
+    const adopter = [...unlistedStays].find(
+      stay =>
+        isFeed &&
+        canAdoptIdentifier(stay, source, now) &&
+        isSameFeedStay(source, stay, property.timeZone) &&
+        (listed === undefined || isDuplicateOf(listed, stay, now)),
+    );
+    if (adopter !== undefined) {
+      matches.set(source, adopter);
+      unlistedStays.delete(adopter);
+      if (listed !== undefined) {
+        duplicateStays.push(listed);
+      }
+    } else if (listed !== undefined) {
+      matches.set(source, listed);
     }
   }
   return {
     matches,
-    missingStays: [...unlistedStays].filter(stay => getBookedEnd(stay) > now),
+    missingStays: [...unlistedStays, ...duplicateStays].filter(
+      stay => getBookedEnd(stay) > now,
+    ),
   };
+}
+
+function compareBookedEnds(first: Reservation, second: Reservation): number {
+  return (
+    getBookedEnd(first).getTime() - getBookedEnd(second).getTime() ||
+    compareStays(first, second)
+  );
+}
+
+/**
+ * A feed can list a stay's new identifier before it drops the old one. The resulting second
+ * reservation must not displace the stay in progress, which only a name can identify here.
+ */
+function isDuplicateOf(
+  listed: Reservation,
+  unlisted: Reservation,
+  now: Date,
+): boolean {
+  return (
+    listed.guestFirstName !== null &&
+    unlisted.guestFirstName !== null &&
+    hasStarted(unlisted, now) &&
+    unlisted.checkoutAt > now &&
+    compareStays(unlisted, listed) < 0
+  );
 }
 
 /** Rule 4: whether a feed's event is the stored stay under a new identifier. */
