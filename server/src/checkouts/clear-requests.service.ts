@@ -148,6 +148,7 @@ export class ClearRequestsService {
         deviceId: id,
         roomLabel,
         startedAt: now,
+        pendingSince: now,
         ...request,
       })),
     );

@@ -40,8 +40,8 @@ const START_RUNS_SQL = `
     SELECT DISTINCT run_id, property_id, id, checkout_trigger, checkout_at FROM part
     ON CONFLICT DO NOTHING
   ), new_part AS (
-    INSERT INTO run_device (run_id, device_id, room_label, started_at)
-    SELECT run_id, device_id, room_label, checkout_at FROM part
+    INSERT INTO run_device (run_id, device_id, room_label, started_at, pending_since)
+    SELECT run_id, device_id, room_label, checkout_at, $2 FROM part
     ON CONFLICT DO NOTHING
   )
   SELECT DISTINCT property_id AS "propertyId" FROM due`;

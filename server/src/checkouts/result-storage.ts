@@ -4,7 +4,7 @@ import type {RunResultsDto} from './run-results.dto';
 
 const SKIP_SQL = `
   UPDATE run_device SET
-    result = CASE result WHEN 'pending' THEN 'skipped' ELSE result END,
+    result = CASE WHEN result IN ('pending', 'withdrawn') THEN 'skipped' ELSE result END,
     finished_at = coalesce(finished_at, $3),
     clear_request_id = nullif(clear_request_id, $4)
   WHERE run_id = $1 AND device_id = $2`;

@@ -2,6 +2,9 @@ import type {SqlExecutor} from '../database/sql-executor';
 import {createNotFoundException} from '../common/api-exception';
 import type {RunResultsDto} from './run-results.dto';
 
+/** A TV's clock can lead the server's by the round trip of a request, which times out after this. */
+const MAX_CLOCK_LEAD_MS = 10_000;
+
 /** A stay is found by its run id first, so that no TV can take the id of another property's run. */
 const CONTEXT_SQL = `
   SELECT device.property_id AS "devicePropertyId", device.room_label AS "roomLabel",
@@ -41,6 +44,8 @@ export interface ResultTarget {
   stayId: string | null;
   /** The stay's checkout has not been processed, so its run may not exist yet. */
   isCheckoutOpen: boolean;
+  /** `runId` belongs to a checkout that is still ahead, for which this result must not count. */
+  isEarly: boolean;
 }
 
 /** Throws 404 unless the run is of the TV's property, or the TV took part in it before it was unlinked. */
@@ -49,6 +54,7 @@ export async function findResultTarget(
   deviceId: string,
   runId: string,
   results: RunResultsDto,
+  now = new Date(),
 ): Promise<ResultTarget> {
   const [row] = await manager.query<ContextRow[]>(CONTEXT_SQL, [
     deviceId,
@@ -70,9 +76,15 @@ export async function findResultTarget(
     hostId,
     stayId,
     isCheckoutOpen: false,
+    isEarly: false,
   };
   if (row.stayId === null || !isOwnProperty) {
     return target;
+  }
+  // A skipped pass is stored only in a run that has started, so it has no tolerance.
+  const toleranceMs = results.outcome === 'skipped' ? 0 : MAX_CLOCK_LEAD_MS;
+  if (row.checkoutAt.getTime() > now.getTime() + toleranceMs) {
+    return {...target, isEarly: runId === row.currentRunId};
   }
   // Rule 13: a pass that began after the current checkout is that checkout's, whichever id the TV knew.
   const isCurrentCheckout =

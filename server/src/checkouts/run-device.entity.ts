@@ -23,7 +23,9 @@ import type {
 @Index(['deviceId'], {
   where: "result = 'pending' OR clear_request_id IS NOT NULL",
 })
-@Index(['startedAt'], {where: "result = 'pending' AND NOT is_silence_alerted"})
+@Index(['pendingSince'], {
+  where: "result = 'pending' AND NOT is_silence_alerted",
+})
 export class RunDevice {
   @PrimaryColumn('uuid')
   @ForeignKey(() => CheckoutRun, {onDelete: 'CASCADE'})
@@ -43,6 +45,10 @@ export class RunDevice {
   /** A copy of the run's, so that one index finds a TV's latest run. */
   @Column('timestamptz')
   startedAt!: Date;
+
+  /** When the server requested this TV's result, which can be long after a backdated `startedAt`. */
+  @Column('timestamptz', {nullable: true})
+  pendingSince!: Date | null;
 
   @Column('timestamptz', {nullable: true})
   finishedAt!: Date | null;

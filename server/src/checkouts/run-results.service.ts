@@ -1,7 +1,9 @@
 import {Injectable} from '@nestjs/common';
 import {DataSource, type EntityManager} from 'typeorm';
 import {AlertsService} from '../alerts/alerts.service';
+import {Clock} from '../clock/clock';
 import {EventPublisher} from '../events/event-publisher';
+import {ReservationWriter} from '../reservations/reservation-writer.service';
 import {DueRunsService} from './due-runs.service';
 import {saveClearedPass, saveSkippedPass} from './result-storage';
 import {findResultTarget, type ResultTarget} from './result-target';
@@ -13,8 +15,10 @@ export class RunResultsService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly alerts: AlertsService,
+    private readonly clock: Clock,
     private readonly dueRuns: DueRunsService,
     private readonly events: EventPublisher,
+    private readonly reservationWriter: ReservationWriter,
   ) {}
 
   async saveResults(
@@ -28,7 +32,13 @@ export class RunResultsService {
       deviceId,
       runId,
       results,
+      this.clock.getNow(),
     );
+    if (target.isEarly) {
+      await this.dataSource.transaction(transaction =>
+        this.reservationWriter.reissueRunId(transaction, runId),
+      );
+    }
     if (target.stayId && target.isCheckoutOpen) {
       // The TV was faster than the periodic check; the run must list the property's other TVs too.
       await this.dueRuns.startRuns(manager, [target.stayId]);

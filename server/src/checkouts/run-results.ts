@@ -15,11 +15,16 @@ export type ClearRequestKind = (typeof CLEAR_REQUEST_KINDS)[number];
 export const PASS_OUTCOMES = ['cleared', 'skipped'] as const;
 export type PassOutcome = (typeof PASS_OUTCOMES)[number];
 
+/**
+ * `skipped`: the TV had nothing to clear. `withdrawn`: it was unlinked or left guest mode before
+ * it reported, so it may still hold the guest's sign-ins.
+ */
 export const DEVICE_RUN_RESULTS = [
   'pending',
   'ready',
   'partial',
   'skipped',
+  'withdrawn',
 ] as const;
 export type DeviceRunResult = (typeof DEVICE_RUN_RESULTS)[number];
 

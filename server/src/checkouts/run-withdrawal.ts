@@ -11,13 +11,9 @@ import {RunDevice} from './run-device.entity';
 async function withdrawParts(
   manager: EntityManager,
   where: FindOptionsWhere<RunDevice>,
-  now: Date,
+  outcome: Pick<RunDevice, 'result' | 'finishedAt'>,
 ): Promise<void> {
-  await manager.update(
-    RunDevice,
-    {...where, result: 'pending'},
-    {result: 'skipped', finishedAt: now},
-  );
+  await manager.update(RunDevice, {...where, result: 'pending'}, outcome);
   await manager.update(
     RunDevice,
     {...where, clearRequestId: Not(IsNull())},
@@ -29,9 +25,12 @@ async function withdrawParts(
 export function withdrawDevices(
   manager: EntityManager,
   deviceIds: string[],
-  now: Date,
 ): Promise<void> {
-  return withdrawParts(manager, {deviceId: Any(deviceIds)}, now);
+  return withdrawParts(
+    manager,
+    {deviceId: Any(deviceIds)},
+    {result: 'withdrawn', finishedAt: null},
+  );
 }
 
 /** For runs whose stay resumed (rule 9). */
@@ -40,5 +39,9 @@ export function withdrawSupersededRuns(
   runIds: string[],
   now: Date,
 ): Promise<void> {
-  return withdrawParts(manager, {runId: Any(runIds)}, now);
+  return withdrawParts(
+    manager,
+    {runId: Any(runIds)},
+    {result: 'skipped', finishedAt: now},
+  );
 }

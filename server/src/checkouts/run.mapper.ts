@@ -4,6 +4,10 @@ import type {RunDeviceDto, RunSummaryDto} from './run.dto';
 import type {RunDevice} from './run-device.entity';
 import {REPORT_TIMEOUT_MS} from './run-results';
 
+function hasReported({result}: RunDevice): boolean {
+  return result !== 'pending' && result !== 'withdrawn';
+}
+
 function getRunOutcome(
   run: CheckoutRun,
   parts: RunDevice[],
@@ -15,9 +19,12 @@ function getRunOutcome(
       ? {result: 'running', finishedAt: null}
       : {result: 'partial', finishedAt: deadline};
   }
+  const isPartial = parts.some(
+    part => part.result === 'partial' || !hasReported(part),
+  );
   const finishTimesMs = parts.map(part => part.finishedAt?.getTime() ?? 0);
   return {
-    result: parts.some(part => part.result === 'partial') ? 'partial' : 'ready',
+    result: isPartial ? 'partial' : 'ready',
     finishedAt: new Date(Math.max(run.startedAt.getTime(), ...finishTimesMs)),
   };
 }
@@ -37,7 +44,7 @@ export function toRunSummaryDto(
     startedAt: run.startedAt,
     ...getRunOutcome(run, parts, now),
     deviceCount: parts.length,
-    reportedDeviceCount: parts.filter(part => part.result !== 'pending').length,
+    reportedDeviceCount: parts.filter(hasReported).length,
     failedAppCount: parts.reduce(
       (count, part) => count + part.failedAppCount,
       0,

@@ -9,13 +9,13 @@ import {REPORT_TIMEOUT_MS} from './run-results';
 const CHECK_INTERVAL_MS = 5000;
 const BATCH_RUN_COUNT = 200;
 const ARRIVAL_LEAD_MS = 60 * 60 * 1000;
-/** Lets the TVs finish their pass when the next guest arrives right after the checkout. */
+/** Lets the TVs finish their pass when the next arrival is near, or the checkout is backdated. */
 const MINIMUM_SILENCE_MS = 5 * 60 * 1000;
 
 const CLAIM_SILENT_RUNS_SQL = `
   WITH silent_run AS (
     SELECT id, property_id FROM checkout_run run
-    WHERE id IN (SELECT run_id FROM run_device WHERE result = 'pending' AND NOT is_silence_alerted AND started_at <= $1)
+    WHERE id IN (SELECT run_id FROM run_device WHERE result = 'pending' AND NOT is_silence_alerted AND pending_since <= $1)
       AND (started_at <= $2 OR EXISTS (
         SELECT FROM reservation next_stay
         WHERE next_stay.property_id = run.property_id AND next_stay.checkout_at > run.started_at

@@ -106,7 +106,7 @@ export class DeviceLinkService {
         linkedAt: now,
       });
       if (linkedProperty && linkedProperty.id !== propertyId) {
-        await withdrawDevices(manager, [device.id], now);
+        await withdrawDevices(manager, [device.id]);
         await this.events.publishToHost(
           manager,
           hostId,
@@ -176,7 +176,7 @@ export class DeviceLinkService {
         activationStayId: null,
       },
     );
-    await withdrawDevices(manager, deviceIds, this.clock.getNow());
+    await withdrawDevices(manager, deviceIds);
     await this.events.publishToDevices(manager, deviceIds);
   }
 

@@ -109,7 +109,7 @@ export class DeviceSettingsService {
   ): Promise<void> {
     await manager.update(Device, device.id, changes);
     if (changes.guestMode === false) {
-      await withdrawDevices(manager, [device.id], this.clock.getNow());
+      await withdrawDevices(manager, [device.id]);
       await this.events.publishToPropertyHosts(
         manager,
         [device.propertyId],

@@ -1,9 +1,5 @@
 import {ApiSchema} from '@nestjs/swagger';
 import {
-  DEVICE_RUN_RESULTS,
-  type DeviceRunResult,
-} from '../checkouts/run-results';
-import {
   BooleanField,
   EnumField,
   InstantField,
@@ -22,13 +18,15 @@ import {
   RoomLabelField,
 } from './device-fields';
 
+const LAST_RUN_RESULTS = ['pending', 'ready', 'partial'] as const;
+
 @ApiSchema({name: 'DeviceLastRun'})
 export class DeviceLastRunDto {
   @UuidField()
   runId!: string;
 
-  @EnumField(DEVICE_RUN_RESULTS, 'DeviceRunResult')
-  result!: DeviceRunResult;
+  @EnumField(LAST_RUN_RESULTS, 'LastRunResult')
+  result!: (typeof LAST_RUN_RESULTS)[number];
 
   @InstantField({
     description:

@@ -6,7 +6,7 @@ import {Device} from './device.entity';
 export const ONLINE_WINDOW_MS = 3 * 60 * 1000;
 const DROPPED_UPLOAD_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** A skipped run changed nothing on the TV, and a run of its former property is not this host's. */
+/** A skipped or withdrawn run changed nothing on the TV, and a run of its former property is not this host's. */
 const LAST_RUNS_SQL = `
   SELECT device.id AS "deviceId", last_run.*
   FROM device
@@ -14,7 +14,7 @@ const LAST_RUNS_SQL = `
     SELECT part.run_id AS "runId", part.result, coalesce(part.finished_at, part.started_at) AS at
     FROM run_device part
     JOIN checkout_run run ON run.id = part.run_id AND run.property_id = device.property_id
-    WHERE part.device_id = device.id AND part.result <> 'skipped'
+    WHERE part.device_id = device.id AND part.result NOT IN ('skipped', 'withdrawn')
     ORDER BY part.started_at DESC
     LIMIT 1
   ) last_run

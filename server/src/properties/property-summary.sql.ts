@@ -13,6 +13,7 @@ export const PROPERTY_SUMMARY_SQL = `
       WHEN devices.total_count = 0 THEN 'noDevices'
       WHEN devices.is_checking_out THEN 'checkingOut'
       WHEN stays.is_occupied THEN 'occupied'
+      WHEN devices.has_pending_result THEN 'checkingOut'
       ELSE 'ready'
     END AS status,
     array_remove(ARRAY[
@@ -27,9 +28,10 @@ export const PROPERTY_SUMMARY_SQL = `
   FROM property
   JOIN connection ON connection.id = property.connection_id
   CROSS JOIN LATERAL (
-    SELECT min(checkout_at) AS next_checkout_at, bool_or(starts_at <= $2) AS is_occupied
+    SELECT (array_agg(checkout_at ORDER BY starts_at, arrival_at, id))[1] AS next_checkout_at,
+      bool_or(starts_at <= $2) AS is_occupied
     FROM reservation
-    WHERE property_id = property.id AND checkout_at > $2 AND starts_at <= checkout_at
+    WHERE property_id = property.id AND checkout_at > $2 AND starts_at < checkout_at
   ) stays
   CROSS JOIN LATERAL (
     SELECT count(*)::int AS total_count,
@@ -42,12 +44,15 @@ export const PROPERTY_SUMMARY_SQL = `
         WHERE device_id = device.id AND checkout_run.property_id = device.property_id AND result IN ('ready', 'partial')
         ORDER BY run_device.started_at DESC LIMIT 1
       )) AS has_partial_result,
-      bool_or(guest_mode AND EXISTS (
-        SELECT FROM run_device JOIN checkout_run ON checkout_run.id = run_id
-        WHERE device_id = device.id AND checkout_run.property_id = device.property_id AND result = 'pending' AND is_silence_alerted
-      )) AS has_silent
+      bool_or(guest_mode AND pending.run_count > 0) AS has_pending_result,
+      bool_or(guest_mode AND pending.is_alerted) AS has_silent
     FROM device
     CROSS JOIN LATERAL (SELECT last_seen_at >= $2 - interval '${ONLINE_WINDOW_MS} milliseconds' AS is_online) presence
+    CROSS JOIN LATERAL (
+      SELECT count(*) AS run_count, bool_or(is_silence_alerted) AS is_alerted
+      FROM run_device JOIN checkout_run ON checkout_run.id = run_id
+      WHERE device_id = device.id AND checkout_run.property_id = device.property_id AND result = 'pending'
+    ) pending
     WHERE device.property_id = property.id
   ) devices
   WHERE property.host_id = $1`;

@@ -96,6 +96,18 @@ export class ReservationWriter {
     await this.writeBookings(manager, [stored], new Map([[stored.id, stored]]));
   }
 
+  /** Gives the stay of `runId` a new run id, unless its run has started. */
+  async reissueRunId(manager: EntityManager, runId: string): Promise<void> {
+    const [stay] = await this.lockReservations(manager, {
+      runId,
+      isCheckoutProcessed: false,
+    });
+    if (stay) {
+      await manager.update(Reservation, stay.id, {runId: randomUUID()});
+      await this.events.publishToPropertyDevices(manager, [stay.propertyId]);
+    }
+  }
+
   private async writeBookings(
     manager: EntityManager,
     bookings: Booking[],

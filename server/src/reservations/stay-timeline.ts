@@ -48,8 +48,13 @@ export async function loadPropertyStays(
   propertyId: string,
   now: Date,
 ): Promise<PropertyStays> {
+  const stays = await manager.findBy(Reservation, {
+    propertyId,
+    checkoutAt: MoreThan(now),
+  });
+  // A stay that another displaces at its arrival (rule 3) ends when it starts.
   const timeline = buildTimeline(
-    await manager.findBy(Reservation, {propertyId, checkoutAt: MoreThan(now)}),
+    stays.filter(stay => stay.startsAt < stay.checkoutAt),
   );
   return {
     currentStay: timeline.find(stay => stay.arrivalAt <= now) ?? null,

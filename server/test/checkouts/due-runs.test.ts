@@ -195,7 +195,7 @@ describe('rule 5', () => {
   });
 });
 
-describe('a run stops waiting for a TV', () => {
+describe('a run ends as partial without the result of a TV', () => {
   it.each([
     ['that is unlinked', 'DELETE', '/link', undefined],
     ['whose guest mode is turned off', 'PATCH', '', {guestMode: false}],
@@ -207,8 +207,9 @@ describe('a run stops waiting for a TV', () => {
     await requestAsHost(method, `/devices/${secondTv.id}${path}`, body);
 
     expect(await getRun(stay.runId)).toMatchObject({
-      result: 'ready',
-      devices: [{roomLabel: 'Bedroom', result: 'skipped'}, {result: 'ready'}],
+      result: 'partial',
+      reportedDeviceCount: 1,
+      devices: [{roomLabel: 'Bedroom', result: 'withdrawn'}, {result: 'ready'}],
     });
   });
 
@@ -224,6 +225,6 @@ describe('a run stops waiting for a TV', () => {
       adminPin: '1234',
     });
 
-    expect((await getRun(stay.runId)).result).toBe('ready');
+    expect((await getRun(stay.runId)).result).toBe('partial');
   });
 });

@@ -1,6 +1,7 @@
 import {describe, expect, it} from 'vitest';
 import {
   ANA,
+  createRental,
   createRentalAtCheckout,
   MATEO,
   runDueWorkAt,
@@ -145,5 +146,34 @@ describe('TVs that have not reported (rule 17)', () => {
     await secondTv.uploadResults(stay);
 
     expect((await getRun(stay.runId)).result).toBe('ready');
+  });
+});
+
+describe('a checkout that becomes known hours later, just before the next arrival', () => {
+  async function shortenStayAt(now: string) {
+    const rental = await createRental(server);
+    const stay = await rental.bookStay();
+    await rental.bookStay(MATEO);
+    await rental.changeStay(stay, {departureAt: '2030-06-12T10:00:00Z'});
+    server.clock.setNow(now);
+    await rental.changeStay(stay, {departureAt: ANA.departureAt});
+    await server.runDueWork();
+    return rental;
+  }
+
+  it('raises no alert while the TVs run their pass', async () => {
+    const {listAlerts} = await shortenStayAt('2030-06-11T13:30:00Z');
+
+    await runDueWorkAt(server, '2030-06-11T13:34:59Z');
+
+    expect(await listAlerts()).toEqual([]);
+  });
+
+  it('alerts the host after five minutes without a result', async () => {
+    const {listAlerts} = await shortenStayAt('2030-06-11T13:30:00Z');
+
+    await runDueWorkAt(server, '2030-06-11T13:35:00Z');
+
+    expect(await listAlerts()).toMatchObject([{type: 'deviceSilent'}]);
   });
 });

@@ -56,6 +56,7 @@ export async function createRental(
     expect(response.status).toBe(200);
     return response.body;
   };
+  const getProperty = () => getAsHost(`/properties/${property.id}`);
 
   return {
     host,
@@ -73,8 +74,8 @@ export async function createRental(
       );
       return insertStay(server, property, {...stored, ...toInput(values)});
     },
-    getDevices: async () =>
-      (await getAsHost(`/properties/${property.id}`)).devices,
+    getProperty,
+    getDevices: async () => (await getProperty()).devices,
     getRun: (runId: string) => getAsHost(`/runs/${runId}`),
     listRuns: async () => (await getAsHost('/runs')).items,
     listAlerts: async () => (await getAsHost('/alerts')).items,

@@ -209,6 +209,7 @@ export class InitialSchema1799582400000 implements MigrationInterface {
                 "device_id" uuid NOT NULL,
                 "room_label" text,
                 "started_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "pending_since" TIMESTAMP WITH TIME ZONE,
                 "finished_at" TIMESTAMP WITH TIME ZONE,
                 "result" text NOT NULL DEFAULT 'pending',
                 "failed_app_count" integer NOT NULL DEFAULT '0',
@@ -223,7 +224,7 @@ export class InitialSchema1799582400000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE INDEX "IDX_152203776a9983da7f7b60c4b4" ON "run_device" ("started_at")
+            CREATE INDEX "IDX_17197bbdfe82591a78ec9a0356" ON "run_device" ("pending_since")
             WHERE result = 'pending'
                 AND NOT is_silence_alerted
         `);
@@ -462,7 +463,7 @@ export class InitialSchema1799582400000 implements MigrationInterface {
             DROP INDEX "public"."IDX_a0d99a3ee60ee13030cf0c5056"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_152203776a9983da7f7b60c4b4"
+            DROP INDEX "public"."IDX_17197bbdfe82591a78ec9a0356"
         `);
     await queryRunner.query(`
             DROP TABLE "run_device"
