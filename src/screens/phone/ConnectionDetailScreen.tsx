@@ -1,12 +1,18 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Connection} from '../../api/generated';
+import type {Connection, Provider} from '../../api/generated';
 import {Banner} from '../../components/phone/Banner';
 import {ListRow} from '../../components/phone/ListRow';
-import {QueryContent} from '../../components/phone/QueryContent';
+import {
+  QueryContent,
+  QueryPlaceholder,
+} from '../../components/phone/QueryContent';
 import {Screen} from '../../components/phone/Screen';
 import {Section} from '../../components/phone/Section';
-import {useConnection} from '../../hooks/phone/useConnectionQueries';
+import {
+  useConnection,
+  useProviders,
+} from '../../hooks/phone/useConnectionQueries';
 import type {PhoneScreenProps} from '../../navigation/PhoneRoutes';
 import {
   describeSource,
@@ -22,23 +28,40 @@ export function ConnectionDetailScreen({
 }: PhoneScreenProps<'ConnectionDetail'>): ReactElement {
   const {t} = useTranslation('setup');
   const query = useConnection(route.params.connectionId);
+  const providers = useProviders();
   return (
     <Screen
       title={query.data?.name}
       subtitle={query.data && describeSource(query.data, t)}
       onRefresh={query.refetch}>
       <QueryContent query={query}>
-        {connection => <ConnectionDetails connection={connection} />}
+        {connection =>
+          providers.data ? (
+            <ConnectionDetails
+              connection={connection}
+              provider={providers.data.find(
+                ({id}) => id === connection.provider,
+              )}
+            />
+          ) : (
+            <QueryPlaceholder query={providers} />
+          )
+        }
       </QueryContent>
     </Screen>
   );
 }
 
+interface ConnectionDetailsProps {
+  connection: Connection;
+  /** Undefined when the server no longer supports it; the connection can still be removed. */
+  provider: Provider | undefined;
+}
+
 function ConnectionDetails({
   connection,
-}: {
-  connection: Connection;
-}): ReactElement {
+  provider,
+}: ConnectionDetailsProps): ReactElement {
   const {t} = useTranslation('setup');
   const [overlay, setOverlay] = useState<'replace' | 'remove' | null>(null);
   const {failure, kind, skippedRecordCount, webhookUrl} = connection;
@@ -63,16 +86,18 @@ function ConnectionDetails({
         />
       )}
       <SyncSection connection={connection} />
-      {webhookUrl && (
-        <WebhookSection providerId={connection.provider} url={webhookUrl} />
+      {webhookUrl && provider?.webhookHelp && (
+        <WebhookSection help={provider.webhookHelp} url={webhookUrl} />
       )}
       <Section title={t('connection.manage')}>
-        <ListRow
-          icon="key-outline"
-          title={replaceAction.label}
-          subtitle={t('replace.hint')}
-          onPress={replaceAction.onPress}
-        />
+        {provider && (
+          <ListRow
+            icon="key-outline"
+            title={replaceAction.label}
+            subtitle={t('replace.hint')}
+            onPress={replaceAction.onPress}
+          />
+        )}
         <ListRow
           icon="trash-can-outline"
           tone="error"
@@ -81,10 +106,11 @@ function ConnectionDetails({
           onPress={() => setOverlay('remove')}
         />
       </Section>
-      {overlay === 'replace' && (
+      {overlay === 'replace' && provider && (
         <ReplaceCredentialSheet
           title={replaceAction.label}
-          connection={connection}
+          connectionId={connection.id}
+          provider={provider}
           onClose={() => setOverlay(null)}
         />
       )}

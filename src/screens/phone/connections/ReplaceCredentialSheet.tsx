@@ -2,19 +2,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   replaceCredential,
-  type Connection,
   type CredentialInput,
   type Provider,
 } from '../../../api/generated';
 import {zCredentialInput} from '../../../api/generated/zod.gen';
 import {FormSheet} from '../../../components/phone/FormSheet';
-import {
-  NotFoundState,
-  QueryPlaceholder,
-} from '../../../components/phone/QueryContent';
-import {Sheet} from '../../../components/phone/Sheet';
 import {useCommand} from '../../../hooks/phone/useCommand';
-import {useProviders} from '../../../hooks/phone/useConnectionQueries';
 import {useToast} from '../../../hooks/phone/usePhoneRuntime';
 import {useZodForm} from '../../../hooks/phone/useZodForm';
 import {CredentialFields} from './CredentialFields';
@@ -24,45 +17,26 @@ import {
   SOURCE_READ_TIMEOUT_MS,
 } from './credentialForm';
 
+//AUTO
 interface ReplaceCredentialSheetProps {
   title: string;
-  connection: Connection;
+  connectionId: string;
+  provider: Provider;
   onClose(): void;
 }
 
-export function ReplaceCredentialSheet(
-  props: ReplaceCredentialSheetProps,
-): ReactElement {
-  const providers = useProviders();
-  const provider = providers.data?.find(
-    ({id}) => id === props.connection.provider,
-  );
-  if (!provider) {
-    return (
-      <Sheet title={props.title} onClose={props.onClose}>
-        {providers.data ? (
-          <NotFoundState />
-        ) : (
-          <QueryPlaceholder query={providers} />
-        )}
-      </Sheet>
-    );
-  }
-  return <CredentialFormSheet {...props} provider={provider} />;
-}
-
-function CredentialFormSheet({
+export function ReplaceCredentialSheet({
   title,
-  connection,
+  connectionId,
   provider,
   onClose,
-}: ReplaceCredentialSheetProps & {provider: Provider}): ReactElement {
+}: ReplaceCredentialSheetProps): ReactElement {
   const {t} = useTranslation('setup');
   const showToast = useToast();
   const save = useCommand((client, body: CredentialInput) =>
     replaceCredential({
       client,
-      path: {id: connection.id},
+      path: {id: connectionId},
       body,
       timeout: SOURCE_READ_TIMEOUT_MS,
     }),

@@ -4,31 +4,27 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/phone/Button';
 import {Section} from '../../../components/phone/Section';
-import {useProviders} from '../../../hooks/phone/useConnectionQueries';
 import {useDependencies, useToast} from '../../../hooks/phone/usePhoneRuntime';
 import type {Theme} from '../../../themes/Theme';
 import {useStyles} from '../../../themes/ThemeContext';
 
 export function WebhookSection({
-  providerId,
+  help,
   url,
 }: {
-  providerId: string;
+  help: string;
   url: string;
 }): ReactElement {
   const {t} = useTranslation('setup');
   const styles = useStyles(createStyles);
   const {copyText} = useDependencies();
   const showToast = useToast();
-  const help = useProviders().data?.find(
-    provider => provider.id === providerId,
-  )?.webhookHelp;
 
   return (
     <Section title={t('webhook.title')}>
       <View style={styles.content}>
         <AppText size="small" tone="neutral">
-          {help ?? t('webhook.help')}
+          {help}
         </AppText>
         <View style={styles.url}>
           <AppText size="small" weight="medium" selectable>
