@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 import type {Theme} from '../../themes/Theme';
 import {useStyles, useTheme} from '../../themes/ThemeContext';
@@ -32,7 +32,11 @@ export function SelectField({
         accessibilityRole="button"
         accessibilityLabel={`${fieldProps.label}, ${text}`}
         borderless
-        onPress={onPress}
+        onPress={() => {
+          // KeyboardAvoidingView ignores a keyboard that is open when it mounts, so it would cover the sheet.
+          Keyboard.dismiss();
+          onPress();
+        }}
         style={[
           styles.box,
           getControlStyle(theme, {hasError: fieldProps.error !== undefined}),
