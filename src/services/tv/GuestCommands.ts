@@ -44,7 +44,7 @@ export class GuestCommands {
   }
 
   async checkOutNow(): Promise<void> {
-    const {stateStore, createUuid} = this.context;
+    const {stateStore} = this.context;
     const {activeStay} = stateStore.getState().record;
     const stay = this.findCurrentStay();
     const nowMs = stateStore.readClock().scheduleTimeMs;
@@ -54,11 +54,7 @@ export class GuestCommands {
     if (activeStay.isBooked && stay.arrivalAtMs <= nowMs) {
       return this.addOverride(stay, 'guestNow', null);
     }
-    // Before its arrival, a booking is not ended by whoever chose "I'm checking in".
-    await stateStore.updateRecord({
-      activeStay: endStayLocally(activeStay, nowMs, createUuid(), 'guest'),
-    });
-    this.startReconciliation();
+    await this.endStayOnThisTv(activeStay, nowMs);
   }
 
   async scheduleCheckout(checkoutAtMs: number): Promise<void> {
@@ -69,6 +65,9 @@ export class GuestCommands {
     }
     if (checkoutAtMs <= this.context.stateStore.readClock().nowMs) {
       return this.checkOutNow();
+    }
+    if (checkoutAtMs <= stay.arrivalAtMs) {
+      return this.endStayOnThisTv(activeStay, checkoutAtMs);
     }
     const limitedAtMs = Math.min(checkoutAtMs, stay.departureAtMs);
     await this.addOverride(stay, 'guestScheduled', limitedAtMs);
@@ -100,6 +99,18 @@ export class GuestCommands {
     const precedingStayId = record.lastStay?.id ?? null;
     await stateStore.updateRecord({
       requestedStay: {...stay, precedingStayId, hasGreeted: true},
+    });
+    this.startReconciliation();
+  }
+
+  /** For an unbooked stay, and for a booking before its arrival, which whoever chose "I'm checking in" must not end. */
+  private async endStayOnThisTv(
+    activeStay: ActiveStay,
+    endsAtMs: number,
+  ): Promise<void> {
+    const {stateStore, createUuid} = this.context;
+    await stateStore.updateRecord({
+      activeStay: endStayLocally(activeStay, endsAtMs, createUuid(), 'guest'),
     });
     this.startReconciliation();
   }

@@ -46,7 +46,7 @@ export function getClearTimeMs(
 /** Ends `activeStay` on this TV alone: its pass reports to `runId`, not to a booking's run. */
 export function endStayLocally(
   activeStay: ActiveStay,
-  nowMs: number,
+  checkoutAtMs: number,
   runId: string,
   trigger: StoredStay['trigger'],
 ): ActiveStay {
@@ -54,7 +54,7 @@ export function endStayLocally(
   return {
     ...activeStay,
     isBooked: false,
-    lastKnown: {...stay, checkoutAtMs: nowMs},
+    lastKnown: {...stay, checkoutAtMs},
   };
 }
 

@@ -21,17 +21,14 @@ export function queueOverride(
   const previous = record.localOverrides.slice(-1)[0];
   // The server orders overrides by this time, so no two may share it.
   const requestedAtMs = Math.max(nowMs, (previous?.requestedAtMs ?? 0) + 1);
-  // A replaced time is not sent: arriving late, it would sign out the property's other TVs.
-  const replacedUploadId =
-    source === 'guestScheduled' &&
-    previous?.source === source &&
-    previous.stayId === stay.id
-      ? previous.uploadId
-      : null;
+  const replacedIds = listReplacedUploadIds(
+    record.localOverrides.filter(({stayId}) => stayId === stay.id),
+    source,
+  );
   const localOverrides = [
-    // The server may have the replaced time already, so it stays until the new one is settled.
+    // The server may have a replaced override already, so it stays until the new one is settled.
     ...record.localOverrides.map(override =>
-      override.uploadId === replacedUploadId
+      replacedIds.includes(override.uploadId)
         ? {...override, uploadId: id}
         : override,
     ),
@@ -56,8 +53,22 @@ export function queueOverride(
   return {
     record: {...record, localOverrides},
     uploads: [
-      ...uploads.filter(upload => upload.id !== replacedUploadId),
+      ...uploads.filter(upload => !replacedIds.includes(upload.id)),
       {id, type: 'override', body},
     ],
   };
+}
+
+/** A replaced override is not sent: arriving late, it would sign out the property's other TVs. */
+function listReplacedUploadIds(
+  overrides: LocalOverride[],
+  source: LocalOverride['source'],
+): string[] {
+  if (source === 'guestResumed') {
+    return overrides.map(({uploadId}) => uploadId);
+  }
+  const previous = overrides.slice(-1)[0];
+  return source === 'guestScheduled' && previous?.source === source
+    ? [previous.uploadId]
+    : [];
 }

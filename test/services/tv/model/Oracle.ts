@@ -44,7 +44,7 @@ export class Oracle {
   readonly guestOverrides = new Map<string, OverrideRequest>();
   /** When a viewer chose the stay that has yet to show. */
   chosenAtMs: number | null = null;
-  private session: Session | null = null;
+  session: Session | null = null;
   /** The schedules that the TV may hold. A power cut can lose the newest ones. */
   private snapshots: Snapshot[] = [];
   private settledActivationId: string | null = null;

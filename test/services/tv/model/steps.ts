@@ -154,7 +154,10 @@ const VIEWER_STEPS: Record<string, StepAction> = {
     }
   },
   async scheduleCheckout(tv, first) {
-    if (tv.view.stay?.isBooked) {
+    // Before the arrival, a time turns an early check-in into an unbooked stay, which the oracle does not follow.
+    const isEarlyCheckIn =
+      tv.oracle.session?.isChosen && !tv.view.stay?.guestFirstName;
+    if (tv.view.stay?.isBooked && !isEarlyCheckIn) {
       await tv.runtime.scheduleCheckout(
         tv.runtime.getNowMs() + pickDurationMs(first),
       );
