@@ -117,6 +117,20 @@ describe('a run', () => {
     ).toBeOnTheScreen();
   });
 
+  it('does not claim success when a TV was unlinked before it reported', async () => {
+    const device = buildRunDevice({
+      result: 'withdrawn',
+      apps: [],
+      accounts: null,
+    });
+
+    await openRun(buildRun({result: 'partial', devices: [device]}));
+
+    expect(
+      screen.getByRole('header', {name: '1 TV wasn’t signed out'}),
+    ).toBeOnTheScreen();
+  });
+
   it('says that a silent TV signs out when it is next on', async () => {
     await openRun(buildUnreportedRun());
 

@@ -47,6 +47,14 @@ export function RunDeviceSection({device}: {device: RunDevice}): ReactElement {
       {result === 'skipped' && (
         <ListRow icon="minus" title={t('run.deviceSkipped')} />
       )}
+      {result === 'withdrawn' && (
+        <ListRow
+          icon="link-off"
+          tone="warning"
+          title={t('run.deviceWithdrawn')}
+          subtitle={t('run.deviceWithdrawnHint')}
+        />
+      )}
       {device.isRetryPending && (
         <ListRow
           icon="restore"

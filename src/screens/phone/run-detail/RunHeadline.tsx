@@ -2,7 +2,7 @@ import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {RunDetail} from '../../../api/generated';
+import type {DeviceRunResult, RunDetail} from '../../../api/generated';
 import {AppText} from '../../../components/AppText';
 import {IconBadge} from '../../../components/IconBadge';
 import {getRunStatus} from '../../../components/phone/statuses';
@@ -46,23 +46,21 @@ function describeOutcome(
   {devices, failedAppCount}: RunDetail,
   t: TFunction<'host'>,
 ): string {
-  const pendingCount = devices.filter(
-    device => device.result === 'pending',
-  ).length;
+  const countDevices = (result: DeviceRunResult): number =>
+    devices.filter(device => device.result === result).length;
   if (failedAppCount > 0) {
     return t('run.failedApps', {count: failedAppCount});
   }
-  if (devices.some(device => device.result === 'partial')) {
+  if (countDevices('partial') > 0) {
     return t('run.failedAccounts');
   }
-  if (pendingCount > 0) {
-    return t('run.waiting', {count: pendingCount});
+  if (countDevices('withdrawn') > 0) {
+    return t('run.withdrawn', {count: countDevices('withdrawn')});
   }
-  return t(
-    devices.some(device => device.result === 'ready')
-      ? 'run.ready'
-      : 'run.nothingCleared',
-  );
+  if (countDevices('pending') > 0) {
+    return t('run.waiting', {count: countDevices('pending')});
+  }
+  return t(countDevices('ready') > 0 ? 'run.ready' : 'run.nothingCleared');
 }
 
 const createStyles = ({spacing}: Theme) =>
