@@ -38,6 +38,8 @@ export function getDayOffset(
 export function formatTime(instantMs: number, format: TimeFormat): string {
   return toLocalDateTime(instantMs, format).toFormat(
     format.clockFormat === '24h' ? 'HH:mm' : 'h:mm a',
+    // Other locales read AM and PM from Intl's formatToParts, which Hermes on iOS splits incorrectly.
+    {locale: 'en'},
   );
 }
 
