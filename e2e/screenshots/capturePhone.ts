@@ -7,8 +7,21 @@ const VIEWPORTS = [
 /** Transitions run in JavaScript, which Playwright can neither finish nor observe. */
 const TRANSITION_DURATION_MS = 400;
 
-/** Saves the screen in both themes and at both widths. */
+/** Approximates the system's 130% text size. Icons are text too, and keep their size. */
+const LARGE_TEXT_CSS =
+  'div[dir=auto]:not([aria-hidden]), h1, input, textarea {zoom: 1.3}';
+
+/** Saves the screen with large text, then in both themes and at both widths. */
 export async function capturePhone({page}: PhonePage, name: string) {
+  await page.setViewportSize(VIEWPORTS[0]);
+  const largeTextStyle = await page.addStyleTag({content: LARGE_TEXT_CSS});
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await page.screenshot({
+    path: `screenshots/phone/${name}-large-text.png`,
+    animations: 'disabled',
+  });
+  await largeTextStyle.evaluate((element: Element) => element.remove());
+
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     await page.mouse.move(0, 0);
