@@ -30,7 +30,7 @@ const UNLINKED_SCHEDULE: SeededSchedule = {
   clearRequests: [],
 };
 
-export const LINK_CODE = 'K7QM4XTD';
+const LINK_CODE = 'K7QM4XTD';
 const LINK_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 
 /**

@@ -64,7 +64,7 @@ interface Fixtures {
 }
 
 function provideProvider(Provider) {
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  // Playwright reads a fixture's dependencies from its first parameter's pattern.
   return async ({}, provide) => {
     const provider = await new Provider().start();
     await provide(provider);

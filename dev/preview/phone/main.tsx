@@ -33,7 +33,7 @@ const dependencies: PhoneDependencies = {
   getNowMs: () => Date.now() + clockOffsetMs,
   getRandomBytes: byteCount =>
     crypto.getRandomValues(new Uint8Array(byteCount)),
-  copyText: text => void navigator.clipboard.writeText(text),
+  copyText: text => navigator.clipboard.writeText(text),
   openAppSettings: async () => {
     qrScanner.permission = 'granted';
   },

@@ -1,8 +1,5 @@
-import type {Unsubscribe} from '../../../src/native/Subscription';
-import type {
-  RemoteControl,
-  RemoteKeyEvent,
-} from '../../../src/native/tv/RemoteControl';
+import type {RemoteKeyEvent} from '../../../src/native/tv/RemoteControl';
+import {FakeRemoteControl} from '../../fakes/tv/FakeRemoteControl';
 import {findTopModal, moveFocus} from './spatialNavigation';
 
 const REMOTE_KEYS: Record<string, RemoteKeyEvent['key']> = {
@@ -12,30 +9,16 @@ const REMOTE_KEYS: Record<string, RemoteKeyEvent['key']> = {
 };
 
 /** The arrow keys are the D-pad, Enter is Select, Escape is Back and M is Menu. */
-export class KeyboardRemoteControl implements RemoteControl {
-  private readonly keyListeners = new Set<(event: RemoteKeyEvent) => void>();
-  private backHandlers: (() => boolean)[] = [];
-
+export class KeyboardRemoteControl extends FakeRemoteControl {
   constructor() {
+    super();
     addEventListener('keydown', event => this.handleKeyDown(event), true);
     addEventListener('keyup', event => this.handleKeyUp(event), true);
   }
 
-  subscribeToKeys(listener: (event: RemoteKeyEvent) => void): Unsubscribe {
-    this.keyListeners.add(listener);
-    return () => this.keyListeners.delete(listener);
-  }
-
-  addBackHandler(handler: () => boolean): Unsubscribe {
-    this.backHandlers = [handler, ...this.backHandlers];
-    return () => {
-      this.backHandlers = this.backHandlers.filter(other => other !== handler);
-    };
-  }
-
   private handleKeyDown(event: KeyboardEvent): void {
     if (!event.repeat) {
-      this.emitKey(event, 'down');
+      this.emitKey({key: REMOTE_KEYS[event.key] ?? 'other', action: 'down'});
     }
     if (event.key.startsWith('Arrow')) {
       event.preventDefault();
@@ -47,18 +30,10 @@ export class KeyboardRemoteControl implements RemoteControl {
   }
 
   private handleKeyUp(event: KeyboardEvent): void {
-    this.emitKey(event, 'up');
+    this.emitKey({key: REMOTE_KEYS[event.key] ?? 'other', action: 'up'});
     // As on Android, a Modal takes Back for itself.
     if (event.key === 'Escape' && !findTopModal()) {
-      this.backHandlers.some(handler => handler());
+      this.runBackHandlers();
     }
-  }
-
-  private emitKey(
-    event: KeyboardEvent,
-    action: RemoteKeyEvent['action'],
-  ): void {
-    const key = REMOTE_KEYS[event.key] ?? 'other';
-    [...this.keyListeners].forEach(listener => listener({key, action}));
   }
 }
