@@ -1,5 +1,6 @@
 import {Controller, Get} from '@nestjs/common';
 import {ApiOkResponse, ApiSchema} from '@nestjs/swagger';
+import {timeZonesNames} from '@vvo/tzdb';
 import {HostOnly} from '../auth/auth.decorators';
 import {TextField} from '../common/fields';
 
@@ -9,13 +10,13 @@ class TimeZoneListDto {
   items!: string[];
 }
 
-/** Exists because Hermes, the phone's JavaScript engine, cannot list time zones. */
+/** Hermes, the phone's JavaScript engine, cannot list time zones, and Node lists obsolete names. */
 @Controller('time-zones')
 @HostOnly()
 export class TimeZonesController {
   @Get()
   @ApiOkResponse({type: TimeZoneListDto})
   listTimeZones(): TimeZoneListDto {
-    return {items: Intl.supportedValuesOf('timeZone')};
+    return {items: timeZonesNames};
   }
 }

@@ -1,4 +1,5 @@
 import {describe, expect, it} from 'vitest';
+import {Connection} from '../../src/connections/connection.entity';
 import {Property} from '../../src/properties/property.entity';
 import {openEventStream} from '../support/event-stream';
 import {
@@ -49,14 +50,16 @@ it('returns the current stay, the upcoming stays and the TVs', async () => {
   });
 });
 
-it('lists IANA time zones', async () => {
+it('lists time zones by their current IANA names', async () => {
   const {body} = await server.request(
     'GET',
     '/time-zones',
     await signInHost(server),
   );
 
-  expect(body.items).toContain('Europe/Lisbon');
+  expect(body.items).toEqual(
+    expect.arrayContaining(['Asia/Kolkata', 'Europe/Kyiv', 'Europe/Lisbon']),
+  );
 });
 
 describe('settings', () => {
@@ -107,6 +110,18 @@ describe('settings', () => {
 
     expect(body.name).toBe('Loft');
     await stream.waitForEvent('scheduleChanged');
+  });
+
+  it("gives a feed's connection the new name, which its alerts show", async () => {
+    const {property, updateProperty} = await createOccupiedProperty();
+
+    await updateProperty({name: 'Loft'});
+
+    expect(
+      await server.dataSource.manager.findOneBy(Connection, {
+        id: property.connectionId,
+      }),
+    ).toMatchObject({name: 'Loft'});
   });
 
   it('refuses to rename a property that its booking system names', async () => {
