@@ -1,9 +1,11 @@
 import {Injectable} from '@nestjs/common';
 import {DataSource} from 'typeorm';
 import {Host} from '../auth/host.entity';
+import {lockHost} from '../auth/lock-host';
 import {MagicLinkToken} from '../auth/magic-link-token.entity';
 import {createNotFoundException} from '../common/api-exception';
 import {Connection} from '../connections/connection.entity';
+import {DELETE_LOCK} from '../database/row-locks';
 import {DeviceLinkService} from '../devices/device-link.service';
 import {EventPublisher} from '../events/event-publisher';
 import {Property} from '../properties/property.entity';
@@ -27,18 +29,14 @@ export class AccountService {
 
   /** Unlinks the host's TVs; the foreign keys then delete all other data with the host. */
   async deleteAccount(hostId: string): Promise<void> {
-    const {email} = await this.getAccount(hostId);
     await this.dataSource.transaction(async manager => {
       // The locks, taken in the order that a sync uses, keep a sync or a link from adding rows meanwhile.
-      await manager.findOne(Host, {
-        where: {id: hostId},
-        lock: {mode: 'for_no_key_update'},
-      });
+      const {email} = await lockHost(manager, hostId);
       const lockedRows = {
         select: {id: true},
         where: {hostId},
         order: {id: 'ASC'},
-        lock: {mode: 'pessimistic_write'},
+        lock: DELETE_LOCK,
       } as const;
       await manager.find(Connection, lockedRows);
       const properties = await manager.find(Property, lockedRows);

@@ -5,6 +5,7 @@ import {Clock} from '../clock/clock';
 import {ApiException} from '../common/api-exception';
 import {Settings} from '../config/settings';
 import {createToken, hashToken} from '../crypto/tokens';
+import {DELETE_LOCK} from '../database/row-locks';
 import {MailService} from '../mail/mail.service';
 import {getAddressKey} from '../rate-limits/address-key';
 import {
@@ -71,7 +72,7 @@ export class MagicLinkService {
           tokenHash: hashToken(token),
           expiresAt: MoreThan(this.clock.getNow()),
         },
-        lock: {mode: 'pessimistic_write'},
+        lock: DELETE_LOCK,
       });
       if (!magicLink) {
         throw new ApiException(

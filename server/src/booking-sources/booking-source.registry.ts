@@ -10,4 +10,9 @@ export class BookingSourceRegistry {
   findSource(providerId: string): BookingSource | undefined {
     return this.sources.find(source => source.description.id === providerId);
   }
+
+  /** The English name, or the id of a provider that only a newer release has. */
+  getProviderName(providerId: string): string {
+    return this.findSource(providerId)?.description.name.en ?? providerId;
+  }
 }

@@ -1,5 +1,6 @@
 import {DateTime, IANAZone} from 'luxon';
 import {z} from 'zod';
+import {DAY_MS} from '../common/time-units';
 import type {
   KnownStay,
   SourceStay,
@@ -7,7 +8,7 @@ import type {
   SourceTime,
 } from './booking-source.types';
 
-export const DAY_MS = 24 * 60 * 60_000;
+export {DAY_MS};
 
 const MAX_ID_LENGTH = 255;
 const MAX_TEXT_LENGTH = 200;
@@ -22,7 +23,7 @@ export const idSchema = z.union([
   z
     .string()
     .max(MAX_ID_LENGTH)
-    .regex(/^\P{Cc}+$/u),
+    .regex(/^[^\p{Cc}\p{Cs}]+$/u),
   z.int().transform(String),
 ]);
 
@@ -38,7 +39,10 @@ export const instantSchema = z.iso
 export const optionalTextSchema = z
   .string()
   .transform(value => {
-    const text = value.replace(/[\p{Cc}\s]+/gu, ' ').trim();
+    const text = value
+      .toWellFormed()
+      .replace(/[\p{Cc}\s]+/gu, ' ')
+      .trim();
     return [...text].slice(0, MAX_TEXT_LENGTH).join('') || null;
   })
   .catch(null);

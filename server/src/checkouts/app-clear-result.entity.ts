@@ -1,5 +1,4 @@
 import {Column, Entity, ForeignKey, PrimaryColumn} from 'typeorm';
-
 import {RunDevice} from './run-device.entity';
 import type {ClearError, ClearStatus} from './run-results';
 

@@ -7,7 +7,6 @@ import {
   ManyToOne,
   PrimaryColumn,
 } from 'typeorm';
-
 import {Property} from '../properties/property.entity';
 import {
   type CheckoutTrigger,

@@ -9,10 +9,12 @@ import {
   Not,
 } from 'typeorm';
 import {Clock} from '../clock/clock';
-import {ApiException, createNotFoundException} from '../common/api-exception';
+import {ApiException} from '../common/api-exception';
+import {UPDATE_LOCK} from '../database/row-locks';
 import {Device} from '../devices/device.entity';
 import {EventPublisher} from '../events/event-publisher';
-import {Property} from '../properties/property.entity';
+import {findHostProperty} from '../properties/find-host-property';
+import type {Property} from '../properties/property.entity';
 import {ReservationWriter} from '../reservations/reservation-writer.service';
 import {loadPropertyStays} from '../reservations/stay-timeline';
 import {CheckoutRun} from './checkout-run.entity';
@@ -41,13 +43,12 @@ export class ClearRequestsService {
     seenStayId: string | null,
   ): Promise<void> {
     await this.dataSource.transaction(async manager => {
-      const property = await manager.findOne(Property, {
-        where: {id: propertyId, hostId},
-        lock: {mode: 'for_no_key_update'},
-      });
-      if (!property) {
-        throw createNotFoundException('Property');
-      }
+      const property = await findHostProperty(
+        manager,
+        hostId,
+        propertyId,
+        UPDATE_LOCK,
+      );
       const now = this.clock.getNow();
       const {currentStay} = await loadPropertyStays(manager, propertyId, now);
       if ((currentStay?.id ?? null) !== seenStayId) {

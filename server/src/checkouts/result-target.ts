@@ -54,7 +54,7 @@ export async function findResultTarget(
   deviceId: string,
   runId: string,
   results: RunResultsDto,
-  now = new Date(),
+  now: Date,
 ): Promise<ResultTarget> {
   const [row] = await manager.query<ContextRow[]>(CONTEXT_SQL, [
     deviceId,

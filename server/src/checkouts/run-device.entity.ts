@@ -7,7 +7,6 @@ import {
   ManyToOne,
   PrimaryColumn,
 } from 'typeorm';
-
 import {Device} from '../devices/device.entity';
 import {CheckoutRun} from './checkout-run.entity';
 import type {

@@ -1,3 +1,5 @@
+import {DAY_MS} from '../common/time-units';
+
 export const CLEAR_STATUSES = [
   'pending',
   'clearing',
@@ -32,4 +34,4 @@ export const RUN_RESULTS = ['running', 'ready', 'partial'] as const;
 export type RunResult = (typeof RUN_RESULTS)[number];
 
 /** After this long without a TV's report, its run is `partial` (rule 17). */
-export const REPORT_TIMEOUT_MS = 24 * 60 * 60 * 1000;
+export const REPORT_TIMEOUT_MS = DAY_MS;

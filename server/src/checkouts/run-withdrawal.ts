@@ -8,7 +8,7 @@ import {
 import {RunDevice} from './run-device.entity';
 
 /** A run must not wait for a result that no TV will send. A result that still arrives is stored. */
-async function withdrawParts(
+async function withdrawRunDevices(
   manager: EntityManager,
   where: FindOptionsWhere<RunDevice>,
   outcome: Pick<RunDevice, 'result' | 'finishedAt'>,
@@ -26,7 +26,7 @@ export function withdrawDevices(
   manager: EntityManager,
   deviceIds: string[],
 ): Promise<void> {
-  return withdrawParts(
+  return withdrawRunDevices(
     manager,
     {deviceId: Any(deviceIds)},
     {result: 'withdrawn', finishedAt: null},
@@ -39,7 +39,7 @@ export function withdrawSupersededRuns(
   runIds: string[],
   now: Date,
 ): Promise<void> {
-  return withdrawParts(
+  return withdrawRunDevices(
     manager,
     {runId: Any(runIds)},
     {result: 'skipped', finishedAt: now},

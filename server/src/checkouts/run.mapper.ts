@@ -10,19 +10,21 @@ function hasReported({result}: RunDevice): boolean {
 
 function getRunOutcome(
   run: CheckoutRun,
-  parts: RunDevice[],
+  runDevices: RunDevice[],
   now: Date,
 ): Pick<RunSummaryDto, 'result' | 'finishedAt'> {
-  if (parts.some(part => part.result === 'pending')) {
+  if (runDevices.some(runDevice => runDevice.result === 'pending')) {
     const deadline = new Date(run.startedAt.getTime() + REPORT_TIMEOUT_MS);
     return now < deadline
       ? {result: 'running', finishedAt: null}
       : {result: 'partial', finishedAt: deadline};
   }
-  const isPartial = parts.some(
-    part => part.result === 'partial' || !hasReported(part),
+  const isPartial = runDevices.some(
+    runDevice => runDevice.result === 'partial' || !hasReported(runDevice),
   );
-  const finishTimesMs = parts.map(part => part.finishedAt?.getTime() ?? 0);
+  const finishTimesMs = runDevices.map(
+    runDevice => runDevice.finishedAt?.getTime() ?? 0,
+  );
   return {
     result: isPartial ? 'partial' : 'ready',
     finishedAt: new Date(Math.max(run.startedAt.getTime(), ...finishTimesMs)),
@@ -31,7 +33,7 @@ function getRunOutcome(
 
 export function toRunSummaryDto(
   run: CheckoutRun,
-  parts: RunDevice[],
+  runDevices: RunDevice[],
   now: Date,
 ): RunSummaryDto {
   return {
@@ -42,37 +44,38 @@ export function toRunSummaryDto(
     timeZone: run.property.timeZone,
     trigger: run.trigger,
     startedAt: run.startedAt,
-    ...getRunOutcome(run, parts, now),
-    deviceCount: parts.length,
-    reportedDeviceCount: parts.filter(hasReported).length,
-    failedAppCount: parts.reduce(
-      (count, part) => count + part.failedAppCount,
+    ...getRunOutcome(run, runDevices, now),
+    deviceCount: runDevices.length,
+    reportedDeviceCount: runDevices.filter(hasReported).length,
+    failedAppCount: runDevices.reduce(
+      (count, runDevice) => count + runDevice.failedAppCount,
       0,
     ),
   };
 }
 
 export function toRunDeviceDto(
-  part: RunDevice,
+  runDevice: RunDevice,
   apps: AppClearResult[],
 ): RunDeviceDto {
   return {
-    deviceId: part.deviceId,
-    roomLabel: part.roomLabel,
-    model: part.device.model,
-    result: part.result,
-    finishedAt: part.finishedAt,
+    deviceId: runDevice.deviceId,
+    roomLabel: runDevice.roomLabel,
+    model: runDevice.device.model,
+    result: runDevice.result,
+    finishedAt: runDevice.finishedAt,
     isRetryPending:
-      part.clearRequestId !== null && part.clearRequestKind === 'retry',
+      runDevice.clearRequestId !== null &&
+      runDevice.clearRequestKind === 'retry',
     apps: apps.map(({packageName, label, status, error}) => ({
       packageName,
       label,
       status,
       error,
     })),
-    accounts: part.accountsStatus && {
-      status: part.accountsStatus,
-      error: part.accountsError,
+    accounts: runDevice.accountsStatus && {
+      status: runDevice.accountsStatus,
+      error: runDevice.accountsError,
     },
   };
 }

@@ -46,23 +46,23 @@ export class RunsService {
     }
 
     const runs = await query.getMany();
-    const partsByRunId = groupBy(
+    const runDevicesByRunId = groupBy(
       await manager.findBy(RunDevice, {runId: Any(runs.map(run => run.id))}),
-      part => part.runId,
+      runDevice => runDevice.runId,
     );
     const now = this.clock.getNow();
     return createPage(
       runs,
       limit,
       run => [run.startedAt, run.id],
-      run => toRunSummaryDto(run, partsByRunId.get(run.id) ?? [], now),
+      run => toRunSummaryDto(run, runDevicesByRunId.get(run.id) ?? [], now),
     );
   }
 
   async getRun(hostId: string, runId: string): Promise<RunDetailDto> {
     const {manager} = this.dataSource;
     const run = await this.findHostRun(hostId, runId);
-    const parts = await manager.find(RunDevice, {
+    const runDevices = await manager.find(RunDevice, {
       where: {runId},
       relations: {device: true},
       order: {roomLabel: 'ASC', deviceId: 'ASC'},
@@ -73,9 +73,9 @@ export class RunsService {
     });
     const appsByDeviceId = groupBy(apps, app => app.deviceId);
     return {
-      ...toRunSummaryDto(run, parts, this.clock.getNow()),
-      devices: parts.map(part =>
-        toRunDeviceDto(part, appsByDeviceId.get(part.deviceId) ?? []),
+      ...toRunSummaryDto(run, runDevices, this.clock.getNow()),
+      devices: runDevices.map(runDevice =>
+        toRunDeviceDto(runDevice, appsByDeviceId.get(runDevice.deviceId) ?? []),
       ),
     };
   }

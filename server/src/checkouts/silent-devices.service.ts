@@ -3,14 +3,15 @@ import {DataSource, type EntityManager} from 'typeorm';
 import {AlertsService} from '../alerts/alerts.service';
 import {Clock} from '../clock/clock';
 import {Ticker} from '../clock/ticker';
+import {HOUR_MS, MINUTE_MS} from '../common/time-units';
 import {EventPublisher} from '../events/event-publisher';
 import {REPORT_TIMEOUT_MS} from './run-results';
 
 const CHECK_INTERVAL_MS = 5000;
 const BATCH_RUN_COUNT = 200;
-const ARRIVAL_LEAD_MS = 60 * 60 * 1000;
+const ARRIVAL_LEAD_MS = HOUR_MS;
 /** Lets the TVs finish their pass when the next arrival is near, or the checkout is backdated. */
-const MINIMUM_SILENCE_MS = 5 * 60 * 1000;
+const MINIMUM_SILENCE_MS = 5 * MINUTE_MS;
 
 const CLAIM_SILENT_RUNS_SQL = `
   WITH silent_run AS (

@@ -8,10 +8,10 @@ import {
   TimeOfDayField,
   TimeZoneField,
 } from '../common/fields';
+import {MAX_PROPERTY_NAME_LENGTH} from '../properties/property.entity';
 
 const MAX_CREDENTIAL_VALUE_LENGTH = 4000;
 const MAX_PROVIDER_ID_LENGTH = 40;
-const MAX_PROPERTY_NAME_LENGTH = 80;
 
 const credentialSchema = z.record(
   z.string(),
@@ -19,7 +19,7 @@ const credentialSchema = z.record(
 );
 
 @ApiSchema({name: 'FeedProperty'})
-export class FeedPropertyDto {
+class FeedPropertyDto {
   @TextField({minLength: 1, maxLength: MAX_PROPERTY_NAME_LENGTH})
   name!: string;
 

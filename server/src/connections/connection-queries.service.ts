@@ -16,11 +16,9 @@ import {Connection} from './connection.entity';
 type ConnectionRow = Omit<ConnectionDto, 'providerName' | 'webhookUrl'> &
   Pick<Connection, 'webhookToken' | 'createdAt'>;
 
-// A feed is named after its one property, which the host can rename.
-const COLUMNS = `id, kind, provider, status, failure,
+const COLUMNS = `id, kind, provider, name, status, failure,
   last_sync_at AS "lastSyncAt", skipped_record_count AS "skippedRecordCount",
   webhook_token AS "webhookToken", created_at AS "createdAt",
-  COALESCE((SELECT name FROM property WHERE connection_id = connection.id AND kind = 'calendarFeed' LIMIT 1), name) AS name,
   (SELECT count(*)::integer FROM property WHERE connection_id = connection.id) AS "propertyCount",
   (SELECT count(*)::integer FROM device JOIN property ON property.id = device.property_id
     WHERE connection_id = connection.id) AS "deviceCount"`;
@@ -76,9 +74,7 @@ export class ConnectionQueries {
       id: row.id,
       kind: row.kind,
       provider: row.provider,
-      providerName:
-        this.registry.findSource(row.provider)?.description.name.en ??
-        row.provider,
+      providerName: this.registry.getProviderName(row.provider),
       name: row.name,
       status: row.status,
       failure: row.failure,

@@ -16,7 +16,7 @@ import {getAccountDigest, SourceReader} from '../sync/source-reader.service';
 import type {ConnectionInputDto} from './connection-input.dto';
 import type {ConnectionTestResultDto} from './connection.dto';
 
-export interface VerifiedCredential {
+interface VerifiedCredential {
   credential: Credential;
   accountDigest: string;
   snapshot: SourceSnapshot;

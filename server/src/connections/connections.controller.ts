@@ -41,18 +41,18 @@ export class ConnectionsController {
   @ApiOkResponse({type: ConnectionTestResultDto})
   testConnection(
     @CurrentHostId() hostId: string,
-    @Body() input: ConnectionInputDto,
+    @Body() body: ConnectionInputDto,
   ): Promise<ConnectionTestResultDto> {
-    return this.tester.testConnection(hostId, input);
+    return this.tester.testConnection(hostId, body);
   }
 
   @Post()
   @ApiCreatedResponse({type: ConnectionDto})
   createConnection(
     @CurrentHostId() hostId: string,
-    @Body() input: ConnectionInputDto,
+    @Body() body: ConnectionInputDto,
   ): Promise<ConnectionDto> {
-    return this.connections.createConnection(hostId, input);
+    return this.connections.createConnection(hostId, body);
   }
 
   @Get()
@@ -78,9 +78,9 @@ export class ConnectionsController {
   replaceCredential(
     @CurrentHostId() hostId: string,
     @Param('id') id: string,
-    @Body() input: CredentialInputDto,
+    @Body() body: CredentialInputDto,
   ): Promise<ConnectionDto> {
-    return this.connections.replaceCredential(hostId, id, input.credential);
+    return this.connections.replaceCredential(hostId, id, body.credential);
   }
 
   @Post(':id/sync')

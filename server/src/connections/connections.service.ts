@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {Injectable} from '@nestjs/common';
 import {DataSource, type EntityManager, type FindOneOptions} from 'typeorm';
-import {Host} from '../auth/host.entity';
+import {lockHost} from '../auth/lock-host';
 import type {
   Credential,
   ProviderDescription,
@@ -14,6 +14,7 @@ import {
 } from '../common/api-exception';
 import {CredentialCipher} from '../crypto/credential-cipher';
 import {createToken} from '../crypto/tokens';
+import {DELETE_LOCK, UPDATE_LOCK} from '../database/row-locks';
 import {DeviceLinkService} from '../devices/device-link.service';
 import {EventPublisher} from '../events/event-publisher';
 import {Property} from '../properties/property.entity';
@@ -27,8 +28,6 @@ import {ConnectionQueries} from './connection-queries.service';
 import {ConnectionTester} from './connection-tester.service';
 import type {ConnectionDto} from './connection.dto';
 import {Connection} from './connection.entity';
-
-const ROW_LOCK = {mode: 'for_no_key_update'} as const;
 
 @Injectable()
 export class ConnectionsService {
@@ -118,7 +117,7 @@ export class ConnectionsService {
         manager,
         hostId,
         id,
-        ROW_LOCK,
+        UPDATE_LOCK,
       );
       await assertAccountNotConnected(
         manager,
@@ -153,13 +152,13 @@ export class ConnectionsService {
         manager,
         hostId,
         id,
-        ROW_LOCK,
+        UPDATE_LOCK,
       );
       const properties = await manager.find(Property, {
         select: {id: true},
         where: {connectionId: id},
         order: {id: 'ASC'},
-        lock: {mode: 'pessimistic_write'},
+        lock: DELETE_LOCK,
       });
       await this.deviceLinks.unlinkDevicesOfProperties(
         manager,
@@ -178,16 +177,6 @@ export class ConnectionsService {
   ): Promise<void> {
     await this.events.publishToHost(manager, hostId, 'connections');
     await this.events.publishToHost(manager, hostId, 'properties');
-  }
-}
-
-/** Serializes the duplicate checks of one host, such as those of a double tap on Save. */
-async function lockHost(manager: EntityManager, hostId: string): Promise<void> {
-  if (
-    (await manager.findOne(Host, {where: {id: hostId}, lock: ROW_LOCK})) ===
-    null
-  ) {
-    throw createNotFoundException('Host');
   }
 }
 

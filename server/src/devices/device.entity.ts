@@ -5,7 +5,6 @@ import {
   Index,
   PrimaryGeneratedColumn,
 } from 'typeorm';
-
 import {Property} from '../properties/property.entity';
 
 export const DEVICE_STATES = [
@@ -27,7 +26,7 @@ export interface AdminPinHash {
   hashHex: string;
 }
 
-export interface InstalledApp {
+interface InstalledApp {
   packageName: string;
   label: string;
   isCleared: boolean;

@@ -1,10 +1,11 @@
 import type {EntityManager} from 'typeorm';
+import {DAY_MS, MINUTE_MS} from '../common/time-units';
 import type {DeviceDto, DeviceLastRunDto} from './device.dto';
 import {Device} from './device.entity';
 
 /** Three heartbeat intervals. */
-export const ONLINE_WINDOW_MS = 3 * 60 * 1000;
-const DROPPED_UPLOAD_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
+export const ONLINE_WINDOW_MS = 3 * MINUTE_MS;
+const DROPPED_UPLOAD_WINDOW_MS = 7 * DAY_MS;
 
 /** A skipped or withdrawn run changed nothing on the TV, and a run of its former property is not this host's. */
 const LAST_RUNS_SQL = `

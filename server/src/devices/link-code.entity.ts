@@ -1,5 +1,4 @@
 import {Column, Entity, ForeignKey, Index, PrimaryColumn} from 'typeorm';
-
 import {Device} from './device.entity';
 
 @Entity()

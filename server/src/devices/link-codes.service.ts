@@ -3,6 +3,7 @@ import {HttpStatus, Injectable} from '@nestjs/common';
 import {DataSource, type EntityManager, IsNull} from 'typeorm';
 import {Clock} from '../clock/clock';
 import {ApiException} from '../common/api-exception';
+import {MINUTE_MS} from '../common/time-units';
 import {Settings} from '../config/settings';
 import {
   type RateLimitRule,
@@ -15,7 +16,7 @@ import {LinkCode} from './link-code.entity';
 /** Without the look-alikes 0/O, 1/I/L, 2/Z, 5/S, 8/B and U/V. */
 const CODE_ALPHABET = 'ACDEFGHJKMNPQRTWXY34679';
 const CODE_LENGTH = 8;
-const CODE_LIFETIME_MS = 10 * 60 * 1000;
+const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const CODES_PER_DEVICE: RateLimitRule = {
   name: 'linkCodesPerDevice',
   maxCount: 60,

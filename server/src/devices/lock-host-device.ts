@@ -1,5 +1,6 @@
 import type {EntityManager} from 'typeorm';
 import {createNotFoundException} from '../common/api-exception';
+import {UPDATE_LOCK} from '../database/row-locks';
 import {Property} from '../properties/property.entity';
 import {Device} from './device.entity';
 
@@ -11,7 +12,7 @@ export function lockDevice(
 ): Promise<Device | null> {
   return manager.findOne(Device, {
     where: {id},
-    lock: {mode: 'for_no_key_update'},
+    lock: UPDATE_LOCK,
   });
 }
 

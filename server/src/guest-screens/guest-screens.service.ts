@@ -3,6 +3,7 @@ import {Injectable} from '@nestjs/common';
 import {DataSource, type EntityManager} from 'typeorm';
 import {createNotFoundException} from '../common/api-exception';
 import {CredentialCipher} from '../crypto/credential-cipher';
+import {UPDATE_LOCK} from '../database/row-locks';
 import {EventPublisher} from '../events/event-publisher';
 import {findHostProperty} from '../properties/find-host-property';
 import {Property} from '../properties/property.entity';
@@ -104,9 +105,7 @@ export class GuestScreensService {
     writeChange: (manager: EntityManager) => Promise<unknown>,
   ): Promise<GuestScreenDto> {
     await this.dataSource.transaction(async manager => {
-      await findHostProperty(manager, hostId, propertyId, {
-        mode: 'for_no_key_update',
-      });
+      await findHostProperty(manager, hostId, propertyId, UPDATE_LOCK);
       await writeChange(manager);
       await this.events.publishToPropertyDevices(manager, [propertyId]);
       await this.events.publishToHost(

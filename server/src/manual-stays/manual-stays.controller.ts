@@ -28,9 +28,9 @@ export class ManualStaysController {
   createManualStay(
     @CurrentHostId() hostId: string,
     @Param('id') propertyId: string,
-    @Body() input: ManualStayInputDto,
+    @Body() body: ManualStayInputDto,
   ): Promise<ReservationDto> {
-    return this.manualStays.createManualStay(hostId, propertyId, input);
+    return this.manualStays.createManualStay(hostId, propertyId, body);
   }
 
   @Put('manual-stays/:id')
@@ -38,9 +38,9 @@ export class ManualStaysController {
   updateManualStay(
     @CurrentHostId() hostId: string,
     @Param('id') id: string,
-    @Body() input: ManualStayInputDto,
+    @Body() body: ManualStayInputDto,
   ): Promise<ReservationDto> {
-    return this.manualStays.updateManualStay(hostId, id, input);
+    return this.manualStays.updateManualStay(hostId, id, body);
   }
 
   @Delete('manual-stays/:id')

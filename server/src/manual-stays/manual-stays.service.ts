@@ -2,6 +2,7 @@ import {HttpStatus, Injectable} from '@nestjs/common';
 import {DataSource, type EntityManager, IsNull, MoreThan} from 'typeorm';
 import {Clock} from '../clock/clock';
 import {ApiException, createNotFoundException} from '../common/api-exception';
+import {UPDATE_LOCK} from '../database/row-locks';
 import {findHostProperty} from '../properties/find-host-property';
 import type {Property} from '../properties/property.entity';
 import type {ReservationInput} from '../reservations/derive-reservation';
@@ -13,11 +14,8 @@ import {
 } from '../reservations/reservation.dto';
 import {Reservation} from '../reservations/reservation.entity';
 import {cancelStay, hasStarted} from '../sync/plan-reported-stay';
-import {resolveLocalTime, type StayTimes} from '../sync/resolve-stay-times';
+import {resolveLocalTime, type StayPeriod} from '../sync/resolve-stay-times';
 import type {ManualStayInputDto} from './manual-stay.dto';
-
-/** Serializes the overlap checks of one property. */
-const PROPERTY_LOCK = {mode: 'for_no_key_update'} as const;
 
 /** Stays that no booking system knows. They have no `externalId`, so a sync never reads them. */
 @Injectable()
@@ -34,11 +32,12 @@ export class ManualStaysService {
     input: ManualStayInputDto,
   ): Promise<ReservationDto> {
     return this.dataSource.transaction(async manager => {
+      // The lock serializes the overlap checks of one property.
       const property = await findHostProperty(
         manager,
         hostId,
         propertyId,
-        PROPERTY_LOCK,
+        UPDATE_LOCK,
       );
       const now = this.clock.getNow();
       const stay = parseStay(input, property, now);
@@ -111,7 +110,7 @@ async function lockManualStay(
     manager,
     hostId,
     unlocked.propertyId,
-    PROPERTY_LOCK,
+    UPDATE_LOCK,
   );
   return {property, stored: await manager.findOneByOrFail(Reservation, {id})};
 }
@@ -167,7 +166,7 @@ function parseStay(
 async function assertNoNewOverlap(
   manager: EntityManager,
   stay: ReservationInput,
-  previous: StayTimes | null,
+  previous: StayPeriod | null,
   now: Date,
 ): Promise<void> {
   if (

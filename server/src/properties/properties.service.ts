@@ -4,6 +4,7 @@ import {BookingSourceRegistry} from '../booking-sources/booking-source.registry'
 import {Clock} from '../clock/clock';
 import {createInvalidInputException} from '../common/api-exception';
 import {Connection} from '../connections/connection.entity';
+import {UPDATE_LOCK} from '../database/row-locks';
 import {Device} from '../devices/device.entity';
 import {loadDeviceDtos} from '../devices/device.mapper';
 import {EventPublisher} from '../events/event-publisher';
@@ -52,16 +53,22 @@ export class PropertiesService {
     update: PropertyUpdateDto,
   ): Promise<PropertyDetailDto> {
     await this.dataSource.transaction(async manager => {
+      // Before the property's lock, because a sync locks the connection first.
+      if (update.name !== undefined) {
+        await this.renameFeed(
+          manager,
+          await findHostProperty(manager, hostId, propertyId),
+          update.name,
+        );
+      }
       const storedProperty = await findHostProperty(
         manager,
         hostId,
         propertyId,
-        {mode: 'for_no_key_update'},
+        UPDATE_LOCK,
       );
       const property = {...storedProperty, ...update};
-      if (property.name !== storedProperty.name) {
-        await this.assertRenamable(manager, property);
-      }
+
       const hasNewTimes = TIME_SETTINGS.some(
         key => property[key] !== storedProperty[key],
       );
@@ -83,20 +90,26 @@ export class PropertiesService {
     return this.getProperty(hostId, propertyId);
   }
 
-  private async assertRenamable(
+  /** A feed's connection has the name of its one property. */
+  private async renameFeed(
     manager: EntityManager,
     property: Property,
+    name: string,
   ): Promise<void> {
-    if (
-      !(await manager.existsBy(Connection, {
-        id: property.connectionId,
-        kind: 'calendarFeed',
-      }))
-    ) {
+    if (name === property.name) {
+      return;
+    }
+    const {affected} = await manager.update(
+      Connection,
+      {id: property.connectionId, kind: 'calendarFeed'},
+      {name},
+    );
+    if (!affected) {
       throw createInvalidInputException({
         name: 'name comes from the booking system, and can be changed only there',
       });
     }
+    await this.events.publishToHost(manager, property.hostId, 'connections');
   }
 
   private async loadDetail(
@@ -121,8 +134,7 @@ export class PropertiesService {
       where: {propertyId: property.id},
       order: {linkedAt: 'ASC', id: 'ASC'},
     });
-    const providerName =
-      this.bookingSources.findSource(provider)?.description.name.en ?? provider;
+    const providerName = this.bookingSources.getProviderName(provider);
     return {
       ...toPropertySummaryDto(summary),
       defaultCheckInTime: property.defaultCheckInTime,

@@ -15,6 +15,7 @@ import {
 import {DeviceDto} from '../devices/device.dto';
 import {ReservationDto} from '../reservations/reservation.dto';
 import {PropertySummaryDto} from './property-summary.dto';
+import {MAX_PROPERTY_NAME_LENGTH} from './property.entity';
 
 @ApiSchema({name: 'PropertyConnection'})
 class PropertyConnectionDto {
@@ -60,7 +61,7 @@ export class PropertyUpdateDto {
   @TextField({
     isOptional: true,
     minLength: 1,
-    maxLength: 100,
+    maxLength: MAX_PROPERTY_NAME_LENGTH,
     description:
       'Only for a calendar feed; a booking system names its own properties.',
   })

@@ -10,6 +10,9 @@ import {Host} from '../auth/host.entity';
 import type {ClockFormat, Language} from '../common/locale';
 import {Connection} from '../connections/connection.entity';
 
+/** For a name that the host enters. */
+export const MAX_PROPERTY_NAME_LENGTH = 100;
+
 /** One bookable unit: a house, an apartment or a hotel room. */
 @Entity()
 @Unique(['connectionId', 'externalId'])

@@ -1,5 +1,4 @@
 import {Column, Entity, ForeignKey, Index, PrimaryColumn} from 'typeorm';
-
 import {Reservation} from './reservation.entity';
 
 export const GUEST_OVERRIDE_SOURCES = [

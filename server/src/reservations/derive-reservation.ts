@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
-
 import {getEffectiveCheckout, type OverrideEntry} from './effective-checkout';
 import type {Reservation, ReservationStatus} from './reservation.entity';
 

@@ -10,7 +10,7 @@ export type OverrideEntry = Pick<
   'source' | 'requestedAt' | 'checkoutAt'
 >;
 
-export interface EffectiveCheckout {
+interface EffectiveCheckout {
   checkoutAt: Date;
   checkoutTrigger: CheckoutTrigger;
 }

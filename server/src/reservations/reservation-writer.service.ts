@@ -4,6 +4,7 @@ import {Any, type EntityManager, type FindOptionsWhere} from 'typeorm';
 import {withdrawSupersededRuns} from '../checkouts/run-withdrawal';
 import {Clock} from '../clock/clock';
 import {groupBy} from '../common/group-by';
+import {UPDATE_LOCK} from '../database/row-locks';
 import {EventPublisher} from '../events/event-publisher';
 import {CheckoutOverride} from './checkout-override.entity';
 import {
@@ -39,7 +40,7 @@ export class ReservationWriter {
     return manager.find(Reservation, {
       where,
       order: {id: 'ASC'},
-      lock: {mode: 'for_no_key_update'},
+      lock: UPDATE_LOCK,
     });
   }
 

@@ -1,5 +1,4 @@
 import {Column, Entity, ForeignKey, Index, PrimaryColumn} from 'typeorm';
-
 import type {SourceTime} from '../booking-sources/booking-source.types';
 import {Property} from '../properties/property.entity';
 

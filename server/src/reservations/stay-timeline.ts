@@ -1,5 +1,4 @@
 import {type EntityManager, MoreThan} from 'typeorm';
-
 import {Reservation} from './reservation.entity';
 
 export type StayTimes = Pick<

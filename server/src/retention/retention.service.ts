@@ -3,8 +3,9 @@ import {DateTime, type DurationLike} from 'luxon';
 import {DataSource} from 'typeorm';
 import {Clock} from '../clock/clock';
 import {Ticker} from '../clock/ticker';
+import {MINUTE_MS} from '../common/time-units';
 
-const PURGE_INTERVAL_MS = 10 * 60_000;
+const PURGE_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Each statement receives, as $1, the instant that lies `retention` before now. */
 const PURGE_RULES: {retention: DurationLike; sql: string}[] = [

@@ -36,7 +36,7 @@ export class ScheduleQueryDto {
   name: 'AdminPinHash',
   description: "PBKDF2-HMAC-SHA256 of the PIN's digits.",
 })
-export class AdminPinHashDto {
+class AdminPinHashDto {
   @TextField()
   saltHex!: string;
 
@@ -87,7 +87,7 @@ export class SchedulePropertyDto {
   name: 'Activation',
   description: 'The latest link or enabling of guest mode.',
 })
-export class ActivationDto {
+class ActivationDto {
   @UuidField()
   id!: string;
 

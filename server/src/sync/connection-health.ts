@@ -3,12 +3,13 @@ import type {
   ConnectionFailure,
 } from '../booking-sources/booking-source.error';
 import type {SourceSnapshot} from '../booking-sources/booking-source.types';
+import {MINUTE_MS} from '../common/time-units';
 import type {Connection} from '../connections/connection.entity';
 
 const MIN_RETRY_DELAY_MS = 10_000;
-const MAX_RETRY_DELAY_MS = 2 * 60_000;
-const REVOKED_RETRY_DELAY_MS = 15 * 60_000;
-const FAILURE_DURATION_TO_ALERT_MS = 15 * 60_000;
+const MAX_RETRY_DELAY_MS = 2 * MINUTE_MS;
+const REVOKED_RETRY_DELAY_MS = 15 * MINUTE_MS;
+const FAILURE_DURATION_TO_ALERT_MS = 15 * MINUTE_MS;
 
 /** The failures that only a new credential is likely to end. */
 const REVOKING_FAILURES: ConnectionFailure[] = [

@@ -1,11 +1,12 @@
+import {HOUR_MS} from '../common/time-units';
 import type {ReservationInput} from '../reservations/derive-reservation';
 import {getPlannedEnd} from '../reservations/effective-checkout';
 import type {Reservation} from '../reservations/reservation.entity';
 import {cancelStay, hasStarted} from './plan-reported-stay';
-import type {StayTimes} from './resolve-stay-times';
+import type {StayPeriod} from './resolve-stay-times';
 
 const MISSING_SYNC_COUNT_TO_DROP = 3;
-const MISSING_DURATION_TO_DROP_MS = 60 * 60 * 1000;
+const MISSING_DURATION_TO_DROP_MS = HOUR_MS;
 
 /**
  * Rule 3, for a stay that a complete sync does not list. `activeStays` are the property's listed
@@ -13,7 +14,7 @@ const MISSING_DURATION_TO_DROP_MS = 60 * 60 * 1000;
  */
 export function planMissingStay(
   stay: Reservation,
-  activeStays: StayTimes[],
+  activeStays: StayPeriod[],
   now: Date,
 ): ReservationInput {
   const endedAt = findDisplacement(stay, activeStays, now);
@@ -37,7 +38,7 @@ export function planMissingStay(
 /** The first arrival of an overlapping stay. It can be in the future, so an offline TV has it. */
 function findDisplacement(
   stay: Reservation,
-  activeStays: StayTimes[],
+  activeStays: StayPeriod[],
   now: Date,
 ): Date | null {
   const plannedEnd = getPlannedEnd(stay);

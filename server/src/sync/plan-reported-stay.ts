@@ -5,7 +5,7 @@ import type {Reservation} from '../reservations/reservation.entity';
 import {
   getLocalDate,
   resolveStayTimes,
-  type StayTimes,
+  type StayPeriod,
   type TimeSettings,
 } from './resolve-stay-times';
 
@@ -70,7 +70,7 @@ export function cancelStay(stay: Reservation, now: Date): ReservationInput {
 function resolveSourceTimes(
   {arrival, departure, checkedInAt}: SourceStay,
   property: PlannedProperty,
-): StayTimes | null {
+): StayPeriod | null {
   const times = resolveStayTimes(arrival, departure, property);
   if (times === null || times.departureAt <= times.arrivalAt) {
     return null;

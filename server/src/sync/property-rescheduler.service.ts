@@ -55,7 +55,7 @@ function rescheduleStay(
   ) {
     return [];
   }
-  if (isInProgress && departureAt <= now) {
+  if (isInProgress && (stay.lateCheckoutAt ?? departureAt) <= now) {
     throw new ApiException(
       HttpStatus.CONFLICT,
       'wouldEndCurrentStay',

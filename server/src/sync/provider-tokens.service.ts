@@ -7,6 +7,7 @@ import type {
   TokenStore,
 } from '../booking-sources/booking-source.types';
 import {Ticker} from '../clock/ticker';
+import {HOUR_MS} from '../common/time-units';
 import {CredentialCipher} from '../crypto/credential-cipher';
 import {ProviderToken} from './provider-token.entity';
 
@@ -14,7 +15,7 @@ import {ProviderToken} from './provider-token.entity';
 const LOCK_DURATION = '45 seconds';
 const LOCK_RETRY_INTERVAL_MS = 100;
 const UNUSED_TOKEN_RETENTION = '24 hours';
-const PURGE_INTERVAL_MS = 60 * 60_000;
+const PURGE_INTERVAL_MS = HOUR_MS;
 
 const accessTokenSchema = z.object({
   value: z.string(),

@@ -7,7 +7,7 @@ export interface TimeSettings {
   defaultCheckoutTime: string;
 }
 
-export interface StayTimes {
+export interface StayPeriod {
   arrivalAt: Date;
   departureAt: Date;
 }
@@ -60,7 +60,7 @@ export function resolveStayTimes(
   arrival: SourceTime,
   departure: SourceTime,
   {timeZone, defaultCheckInTime, defaultCheckoutTime}: TimeSettings,
-): StayTimes | null {
+): StayPeriod | null {
   if ('instant' in arrival && 'instant' in departure) {
     return {
       arrivalAt: new Date(arrival.instant),

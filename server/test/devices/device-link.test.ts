@@ -4,38 +4,13 @@ import {openEventStream} from '../support/event-stream';
 import {createProperty} from '../support/factories';
 import {ANA, createRental, MATEO} from '../support/rental';
 import {useTestServer} from '../support/test-server';
-import {createTv} from '../support/tv-client';
-
-const BULK_TEST_TIMEOUT_MS = 120_000;
+import {prepareLink} from './link-fixtures';
 
 const server = useTestServer();
 
-/** A rental, and an unlinked TV that shows a code. */
-async function prepareLink() {
-  const rental = await createRental(server);
-  const newTv = await createTv(server, null);
-  const code = await newTv.createLinkCode();
-  const body = {code, propertyId: rental.property.id, adminPin: '0421'};
-  return {
-    ...rental,
-    newTv,
-    code,
-    body,
-    linkDevice: (values = {}) =>
-      rental.requestAsHost('POST', '/link', {...body, ...values}),
-    previewLink: async (values = {}) =>
-      (
-        await rental.requestAsHost('POST', '/link/preview', {
-          ...body,
-          ...values,
-        })
-      ).body,
-  };
-}
-
 describe('linking', () => {
   it('links the TV with its label and guest mode on', async () => {
-    const {newTv, property, linkDevice} = await prepareLink();
+    const {newTv, property, linkDevice} = await prepareLink(server);
 
     const response = await linkDevice({roomLabel: ' Studio '});
 
@@ -53,7 +28,7 @@ describe('linking', () => {
   });
 
   it('notifies the TV', async () => {
-    const {newTv, linkDevice} = await prepareLink();
+    const {newTv, linkDevice} = await prepareLink(server);
     const stream = await openEventStream(
       server,
       `/devices/${newTv.id}/events`,
@@ -66,7 +41,7 @@ describe('linking', () => {
   });
 
   it('gives the TV a salted hash of the PIN', async () => {
-    const {newTv, linkDevice} = await prepareLink();
+    const {newTv, linkDevice} = await prepareLink(server);
 
     await linkDevice();
 
@@ -86,7 +61,7 @@ describe('linking', () => {
   it.each([' ', '-'])(
     'accepts the code in lower case, split by "%s"',
     async separator => {
-      const {code, linkDevice} = await prepareLink();
+      const {code, linkDevice} = await prepareLink(server);
 
       const response = await linkDevice({
         code: ` ${code.slice(0, 4)}${separator}${code.slice(4)}\n`.toLowerCase(),
@@ -105,7 +80,7 @@ describe('linking', () => {
   ])(
     'refuses %s, and keeps the code usable',
     async (_name, values, expectedCode) => {
-      const {linkDevice} = await prepareLink();
+      const {linkDevice} = await prepareLink(server);
 
       const response = await linkDevice(values);
 
@@ -115,7 +90,7 @@ describe('linking', () => {
   );
 
   it("refuses another host's property", async () => {
-    const {newTv, linkDevice} = await prepareLink();
+    const {newTv, linkDevice} = await prepareLink(server);
     const other = await createRental(server);
 
     const response = await linkDevice({propertyId: other.property.id});
@@ -125,78 +100,9 @@ describe('linking', () => {
   });
 });
 
-describe('a link code', () => {
-  it('expires after ten minutes', async () => {
-    const {newTv, linkDevice} = await prepareLink();
-    server.clock.advance({minutes: 10});
-
-    const response = await linkDevice();
-
-    expect(response.body).toMatchObject({
-      statusCode: 410,
-      code: 'linkCodeExpired',
-    });
-    expect((await newTv.getSchedule()).property).toBeNull();
-  });
-
-  it('is used once by concurrent attempts on two instances', async () => {
-    const {host, body} = await prepareLink();
-    const instances = [server, await server.startInstance()];
-
-    const responses = await Promise.all(
-      [0, 1, 0, 1, 0, 1].map(index =>
-        instances[index].request('POST', '/link', {token: host.token, body}),
-      ),
-    );
-
-    expect(responses.map(response => response.status).sort()).toEqual([
-      201, 410, 410, 410, 410, 410,
-    ]);
-  });
-
-  it('expires when the TV is linked by a newer code', async () => {
-    const {newTv, linkDevice} = await prepareLink();
-    await linkDevice({code: await newTv.createLinkCode()});
-
-    expect((await linkDevice()).status).toBe(410);
-  });
-
-  it('cannot be guessed by repeated attempts', async () => {
-    const {newTv, linkDevice} = await prepareLink();
-    await Promise.all(
-      Array.from({length: 30}, () => linkDevice({code: '00000000'})),
-    );
-
-    const response = await linkDevice();
-
-    expect(response.status).toBe(429);
-    expect((await newTv.getSchedule()).property).toBeNull();
-  });
-
-  it(
-    'is accepted for each of 200 TVs in a row',
-    {timeout: BULK_TEST_TIMEOUT_MS},
-    async () => {
-      const {linkDevice} = await prepareLink();
-      const codes = await Promise.all(
-        Array.from({length: 200}, async () =>
-          (await createTv(server, null)).createLinkCode(),
-        ),
-      );
-
-      const statuses = new Set();
-      for (const code of codes) {
-        statuses.add((await linkDevice({code})).status);
-      }
-
-      expect([...statuses]).toEqual([201]);
-    },
-  );
-});
-
 describe('a TV that is linked already', () => {
   it('moves to another property of the same host', async () => {
-    const {host, tv, linkDevice} = await prepareLink();
+    const {host, tv, linkDevice} = await prepareLink(server);
     const cabin = await createProperty(server, host, {name: 'Cabin'});
 
     await linkDevice({code: await tv.createLinkCode(), propertyId: cabin.id});
@@ -205,7 +111,7 @@ describe('a TV that is linked already', () => {
   });
 
   it('is not taken over by another host', async () => {
-    const {linkDevice} = await prepareLink();
+    const {linkDevice} = await prepareLink(server);
     const owner = await createRental(server);
 
     const response = await linkDevice({code: await owner.tv.createLinkCode()});
@@ -218,7 +124,7 @@ describe('a TV that is linked already', () => {
   });
 
   it('is previewed with its property', async () => {
-    const {tv, previewLink} = await prepareLink();
+    const {tv, previewLink} = await prepareLink(server);
     const code = await tv.createLinkCode();
 
     const preview = await previewLink({
@@ -238,7 +144,7 @@ describe('a TV that is linked already', () => {
 
 describe('rule 15', () => {
   it('assigns the stay in progress, without a run', async () => {
-    const {newTv, bookStay, linkDevice, listRuns} = await prepareLink();
+    const {newTv, bookStay, linkDevice, listRuns} = await prepareLink(server);
     const stay = await bookStay();
 
     await linkDevice();
@@ -249,7 +155,7 @@ describe('rule 15', () => {
   });
 
   it('assigns no stay between stays', async () => {
-    const {newTv, bookStay, linkDevice} = await prepareLink();
+    const {newTv, bookStay, linkDevice} = await prepareLink(server);
     await bookStay(MATEO);
 
     await linkDevice();
@@ -272,14 +178,14 @@ describe('rule 15', () => {
       {when: 'beforeNextStay', at: MATEO.arrivalAt},
     ],
   ])('previews clearing %s', async (_name, booking, expectedClearing) => {
-    const {bookStay, previewLink} = await prepareLink();
+    const {bookStay, previewLink} = await prepareLink(server);
     await bookStay(booking);
 
     expect((await previewLink()).clearing).toEqual(expectedClearing);
   });
 
   it('previews clearing now when the TV holds a different stay', async () => {
-    const {newTv, bookStay, previewLink} = await prepareLink();
+    const {newTv, bookStay, previewLink} = await prepareLink(server);
     await bookStay();
     await newTv.sendHeartbeat({activeStayId: randomUUID()});
 
@@ -288,7 +194,7 @@ describe('rule 15', () => {
 
   it('unlinks without a run, and keeps the PIN', async () => {
     const {newTv, bookStay, linkDevice, listRuns, requestAsHost} =
-      await prepareLink();
+      await prepareLink(server);
     const stay = await bookStay();
     await linkDevice();
     const {adminPinHash} = await newTv.getSchedule();

@@ -12,6 +12,18 @@ import {useProviderServer} from './booking-fixtures';
 
 const {sources, server, connectMarchBooking} = useProviderServer();
 
+it('imports a unit whose name is cut in the middle of an emoji', async () => {
+  const {provider, connection} = await connectMarchBooking(
+    new FakeHostawayServer(),
+  );
+  provider.addUnit({id: 2, name: 'Sea View \ud83c'});
+
+  expect(await connection.sync()).toMatchObject({
+    status: 'ok',
+    propertyCount: 2,
+  });
+});
+
 describe('a read without the stay in progress', () => {
   it.each([
     {

@@ -116,6 +116,25 @@ describe("the host's time settings", () => {
     ]);
   });
 
+  it('are accepted during a late checkout, after the departure has passed', async () => {
+    const {connection} = await connectStays(CURRENT_STAY);
+    const [{id, propertyId}] = await connection.listReservations();
+    await connection.request('PUT', `/reservations/${id}/late-checkout`, {
+      checkoutAt: '2030-06-12T14:00:00Z',
+    });
+    server.clock.setNow('2030-06-12T12:00:00Z');
+
+    const response = await connection.request(
+      'PATCH',
+      `/properties/${propertyId}`,
+      {defaultCheckoutTime: '10:00'},
+    );
+
+    expect(response.body.currentStay.checkoutAt).toBe(
+      '2030-06-12T14:00:00.000Z',
+    );
+  });
+
   it('are refused when they would end the stay in progress', async () => {
     const {connection} = await connectStays(CURRENT_STAY);
     const {id} = await connection.findProperty();

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MINUTE_MS} from '../../common/time-units';
 import type {ApiProvider, Booking, Unit} from '../api/api-provider.types';
 import {type ApiReader, createPage} from '../api/api-reader';
 import type {DateWindow} from '../source-values';
@@ -25,7 +26,7 @@ export const apaleoProvider: ApiProvider = {
       auth: {username: clientId, password: clientSecret},
     }),
   },
-  rateLimits: [{scope: 'account', requestCount: 3_500, windowMs: 60_000}],
+  rateLimits: [{scope: 'account', requestCount: 3_500, windowMs: MINUTE_MS}],
 
   async readAccount(reader, window) {
     const [units, bookings] = await Promise.all([

@@ -50,7 +50,7 @@ export interface RateLimit {
   windowMs: number;
 }
 
-export interface ApiKeyAuthentication {
+interface ApiKeyAuthentication {
   type: 'apiKey';
   headerName: string;
   fieldName: string;

@@ -1,6 +1,7 @@
+import {DAY_MS} from '../../common/time-units';
 import {BookingSourceError} from '../booking-source.error';
 import type {ReadContext, SourceStay} from '../booking-source.types';
-import {DAY_MS, getOrderingMs} from '../source-values';
+import {getOrderingMs} from '../source-values';
 import type {GuestStay} from './booking-stays';
 
 const LOOKAHEAD_MS = 2 * DAY_MS;

@@ -1,14 +1,15 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {AxiosRequestConfig, AxiosResponse} from 'axios';
 import {z} from 'zod';
+import {MINUTE_MS} from '../../common/time-units';
 import {BookingSourceError} from '../booking-source.error';
 import type {AccessToken, ReadContext} from '../booking-source.types';
 import {isRefusal} from '../http/http-client';
 import type {OAuthAuthentication} from './api-provider.types';
 import {parseResponse} from './parse-response';
 
-const EXPIRY_MARGIN_MS = 60_000;
-const DEFAULT_RENEWAL_INTERVAL_MS = 60_000;
+const EXPIRY_MARGIN_MS = MINUTE_MS;
+const DEFAULT_RENEWAL_INTERVAL_MS = MINUTE_MS;
 
 const tokenResponseSchema = z.object({
   access_token: z.string().regex(/^[!-~]+$/),

@@ -1,10 +1,11 @@
+import {HOUR_MS} from '../../common/time-units';
 import type {KnownStay} from '../booking-source.types';
 import {getOrderingMs} from '../source-values';
 import type {Segment} from './api-provider.types';
 
 // Consecutive nights can leave a gap from checkout time to check-in time. A night elsewhere
 // leaves at least 23 hours.
-export const MAX_SAME_DAY_GAP_MS = 20 * 60 * 60_000;
+export const MAX_SAME_DAY_GAP_MS = 20 * HOUR_MS;
 
 /** Joins a guest's consecutive segments in one unit, so that no checkout falls between them. */
 export function mergeSegments(segments: Segment[]): Segment[] {

@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '../../common/time-units';
 import type {ApiProvider, Booking, Unit} from '../api/api-provider.types';
 import type {ApiReader} from '../api/api-reader';
 import {beds24Description} from './beds24.description';
@@ -13,7 +14,7 @@ export const beds24Provider: ApiProvider = {
   baseUrl: 'https://beds24.com/api/v2',
   accountFieldName: 'token',
   authentication: {type: 'apiKey', headerName: 'token', fieldName: 'token'},
-  rateLimits: [{scope: 'account', requestCount: 100, windowMs: 5 * 60_000}],
+  rateLimits: [{scope: 'account', requestCount: 100, windowMs: 5 * MINUTE_MS}],
 
   async readAccount(reader, window) {
     const [units, bookings] = await Promise.all([

@@ -1,3 +1,4 @@
+import {HOUR_MS, MINUTE_MS} from '../../common/time-units';
 import type {ApiProvider, Booking, Unit} from '../api/api-provider.types';
 import {type ApiReader, createPage} from '../api/api-reader';
 import type {DateWindow} from '../source-values';
@@ -15,7 +16,7 @@ import {
 
 const ORIGIN = 'https://open-api.guesty.com';
 const PAGE_SIZE = 100;
-const HOUR_MS = 60 * 60_000;
+
 // With the daily renewal at expiry, this stays within the quota of 5 tokens in 24 hours.
 const TOKEN_RENEWAL_INTERVAL_MS = 8 * HOUR_MS;
 
@@ -37,7 +38,7 @@ export const guestyProvider: ApiProvider = {
   },
   rateLimits: [
     {scope: 'account', requestCount: 5_000, windowMs: HOUR_MS},
-    {scope: 'account', requestCount: 120, windowMs: 60_000},
+    {scope: 'account', requestCount: 120, windowMs: MINUTE_MS},
     {scope: 'account', requestCount: 15, windowMs: 1_000},
   ],
 

@@ -4,6 +4,7 @@ import axios, {
   type AxiosResponse,
 } from 'axios';
 import axiosRetry, {exponentialDelay} from 'axios-retry';
+import {MINUTE_MS} from '../../common/time-units';
 import {BookingSourceError} from '../booking-source.error';
 import {getRetryAfterMs} from './retry-after';
 
@@ -11,7 +12,7 @@ const RETRY_COUNT = 2;
 const BACKOFF_FACTOR_MS = 100;
 // A longer wait fails the read instead, and the scheduler observes `retryAfterMs`.
 const MAX_RETRY_AFTER_MS = 3_000;
-const DEFAULT_RETRY_AFTER_MS = 60_000;
+const DEFAULT_RETRY_AFTER_MS = MINUTE_MS;
 
 interface HttpClientOptions {
   timeoutMs: number;

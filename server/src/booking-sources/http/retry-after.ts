@@ -1,6 +1,7 @@
 import type {AxiosResponse} from 'axios';
+import {DAY_MS} from '../../common/time-units';
 
-const MAX_DELAY_MS = 24 * 60 * 60_000;
+const MAX_DELAY_MS = DAY_MS;
 
 type HeaderParser = (value: string) => number;
 

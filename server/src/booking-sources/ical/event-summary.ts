@@ -10,7 +10,7 @@ const GIVEN_NAME = /^\p{L}[\p{L}\p{M}'’-]+$/u;
 const TITLE =
   /^(mr|mrs|ms|miss|dr|mme|mlle|monsieur|madame|famille|sr|sra|familia|herr|frau|familie|the)$/i;
 
-export interface EventSummary {
+interface EventSummary {
   kind: 'reserved' | 'notStay' | 'unrecognized';
   guestFirstName: string | null;
 }

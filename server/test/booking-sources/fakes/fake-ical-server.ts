@@ -6,7 +6,7 @@ import {
   PRIVATE_MARKER,
 } from './fake-provider.types';
 
-export const VRBO_PRODUCT_ID = '-//HomeAway.com, Inc.//EN';
+const VRBO_PRODUCT_ID = '-//HomeAway.com, Inc.//EN';
 
 /** Each event is a list of content lines. */
 export function createCalendar(

@@ -17,7 +17,7 @@ export interface FakeUnit {
   overrides?: Overrides;
 }
 
-export type FakeBookingStatus =
+type FakeBookingStatus =
   | 'confirmed'
   | 'inHouse'
   | 'checkedOut'
