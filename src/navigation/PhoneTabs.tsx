@@ -49,7 +49,7 @@ export function PhoneTabs(): ReactElement {
       <Tab.Screen
         name="PropertiesTab"
         component={PropertiesTab}
-        options={getTabOptions(t('tabs.properties'), 'home-group')}
+        options={getTabOptions(t('tabs.properties'), 'home-city')}
       />
       <Tab.Screen
         name="Activity"

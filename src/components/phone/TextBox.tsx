@@ -73,5 +73,12 @@ const createStyles = ({colors, fonts, fontSizes, spacing}: Theme) =>
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
-    multilineInput: {minHeight: 120, textAlignVertical: 'top'},
+    multilineInput: {
+      minHeight: 120,
+      marginRight: spacing.sm,
+      // The character counter is below the text.
+      marginBottom: spacing.xl + spacing.xs,
+      paddingBottom: 0,
+      textAlignVertical: 'top',
+    },
   });

@@ -88,5 +88,5 @@ export function TextField({
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     counter: {paddingRight: spacing.md},
-    multilineCounter: {alignSelf: 'flex-end', paddingBottom: spacing.md},
+    multilineCounter: {position: 'absolute', right: 0, bottom: spacing.sm},
   });

@@ -77,7 +77,7 @@ export function PropertiesScreen(): ReactElement {
             />
           ) : (
             <EmptyState
-              icon="home-group"
+              icon="home-city"
               title={t('properties.emptyTitle')}
               message={t('properties.emptyMessage')}
               action={{
