@@ -10,32 +10,23 @@ import {
 } from '../services/tv/rules/trustedClock';
 import {
   INITIAL_TV_STATE,
-  storedTvStateSchema,
   type DeviceRecord,
   type StoredTvState,
 } from './StoredTvState';
-import {StoredValue} from './StoredValue';
-
-export const TV_STATE_KEY = 'tv.state';
+import {TvStateStorage} from './TvStateStorage';
 
 /** The TV's durable state. A change applies in memory at once, and resolves when it is written. */
 export class TvStateStore {
   private readonly store = createStore(() => INITIAL_TV_STATE);
-  private readonly storedValue: StoredValue<StoredTvState>;
+  private readonly storage: TvStateStorage;
 
   constructor(private readonly dependencies: TvDependencies) {
-    const {storage, crashReporter} = dependencies;
-    this.storedValue = new StoredValue(
-      storage,
-      crashReporter,
-      TV_STATE_KEY,
-      storedTvStateSchema,
-    );
+    this.storage = new TvStateStorage(dependencies);
   }
 
   async loadState(): Promise<void> {
     try {
-      const state = (await this.storedValue.readValue()) ?? INITIAL_TV_STATE;
+      const state = (await this.storage.readState()) ?? INITIAL_TV_STATE;
       // The viewer who made a choice before the restart may have left.
       const record = {...state.record, requestedStay: null};
       this.store.setState({...state, record});
@@ -89,7 +80,7 @@ export class TvStateStore {
       clockAnchor: advanceAnchor(clockAnchor, system),
     }));
     try {
-      await this.storedValue.writeValue(this.getState());
+      await this.storage.writeState(this.getState());
     } catch (error) {
       crashReporter.reportError(error, 'storage.write');
     }

@@ -49,6 +49,21 @@ describe('Wi-Fi and the note', () => {
     expect(tv.view.stay).toMatchObject({wifi: WIFI, hostNote: 'Enjoy'});
   });
 
+  it('show after an offline restart', async () => {
+    const tv = await startTvWithProperty({wifi: WIFI, hostNote: 'Enjoy'});
+    await tv.setOnline(false);
+
+    await tv.restart();
+
+    expect(tv.view.stay).toMatchObject({wifi: WIFI, hostNote: 'Enjoy'});
+  });
+
+  it('leave no password in unencrypted storage', async () => {
+    const tv = await startTvWithProperty({wifi: WIFI});
+
+    expect([...tv.storage.items.values()].join()).not.toContain(WIFI.password);
+  });
+
   it('do not show during an unbooked stay', async () => {
     const tv = await startTvWithProperty({wifi: WIFI, hostNote: 'Enjoy'});
     await tv.advanceToHour(3);

@@ -1,5 +1,5 @@
 import {TV_ROUTES} from '../../../dev/api/tvRoutes';
-import {TV_STATE_KEY} from '../../../src/stores/TvStateStore';
+import {TV_STATE_KEY} from '../../../src/stores/TvStateStorage';
 import {MINUTE_MS} from '../../../src/utils/timeUnits';
 import {
   ADMIN_PIN,

@@ -12,7 +12,7 @@ import {createTvRuntime} from '../../../../src/services/tv/createTvRuntime';
 import type {TvApi} from '../../../../src/services/tv/server/TvApi';
 import type {TvRuntime} from '../../../../src/services/tv/TvRuntime';
 import type {StoredTvState} from '../../../../src/stores/StoredTvState';
-import {TV_STATE_KEY} from '../../../../src/stores/TvStateStore';
+import {TV_STATE_KEY} from '../../../../src/stores/TvStateStorage';
 import {SECOND_MS} from '../../../../src/utils/timeUnits';
 import {PowerSupply} from '../support/PowerSupply';
 import {ModelServer, type NetworkState} from './ModelServer';
