@@ -12,13 +12,14 @@ import {ApiErrorFilter, toApiError} from './http/api-error.filter';
 import {skipIgnoredBody} from './http/ignore-body';
 import {InputPipe} from './http/input.pipe';
 import {PinoLogger} from './http/pino-logger';
+import {createRequestQueue} from './http/queue-tv-requests';
 import {JobQueue} from './jobs/job-queue';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 /** The time to receive a whole request; long enough for a photo on a slow network. */
 const REQUEST_TIMEOUT_MS = 120_000;
-/** Every TV reconnects after a restart. */
-const LISTEN_BACKLOG = 4096;
+/** In a burst, a longer backlog holds connections until their TVs have timed out, and serving those is wasted. */
+const LISTEN_BACKLOG = 512;
 
 /** Creates the HTTP application, neither listening nor running background work. */
 export async function createApp(
@@ -45,6 +46,7 @@ export async function createApp(
   app.useGlobalFilters(new ApiErrorFilter());
   adapter
     .getInstance()
+    .addHook('onRoute', createRequestQueue(settings.databasePoolSize))
     .addHook('onRequest', skipIgnoredBody)
     .addHook('preClose', done => {
       // Otherwise a request in progress leaves an idle connection, which delays the shutdown.

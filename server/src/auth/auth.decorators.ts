@@ -6,6 +6,7 @@ import {
 import {Reflector} from '@nestjs/core';
 import {ApiBearerAuth} from '@nestjs/swagger';
 import type {FastifyRequest} from 'fastify';
+import {QueueRequests} from '../http/queue-tv-requests';
 
 declare module 'fastify' {
   /** AuthGuard sets the ids of the authenticated caller. */
@@ -30,8 +31,12 @@ export function HostOnly(): RouteDecorator {
   return applyDecorators(AllowedCaller('host'), ApiBearerAuth('sessionToken'));
 }
 
-export function DeviceOnly(): RouteDecorator {
-  return applyDecorators(AllowedCaller('device'), ApiBearerAuth('deviceToken'));
+export function DeviceOnly(): MethodDecorator {
+  return applyDecorators(
+    AllowedCaller('device'),
+    ApiBearerAuth('deviceToken'),
+    QueueRequests(),
+  );
 }
 
 function createCallerIdDecorator(

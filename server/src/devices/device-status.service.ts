@@ -36,10 +36,11 @@ export class DeviceStatusService {
       );
     }
     if (effects?.hasVisibleChange) {
-      await this.events.publishToPropertyHosts(
-        this.dataSource.manager,
-        [effects.propertyId],
+      await this.events.publishToHost(
+        this.dataSource,
+        effects.hostId,
         'properties',
+        effects.propertyId,
       );
     }
   }

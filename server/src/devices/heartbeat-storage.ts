@@ -20,10 +20,11 @@ const HEARTBEAT_SQL = `
         OR (device.state, device.app_version, device.missing_rights) <> (previous.state, previous.app_version, previous.missing_rights)
         AS "hasVisibleChange"
   )
-  SELECT * FROM updated WHERE "propertyId" IS NOT NULL`;
+  SELECT updated.*, host_id AS "hostId" FROM updated JOIN property ON property.id = "propertyId"`;
 
 interface HeartbeatEffects {
   propertyId: string;
+  hostId: string;
   isSetupAlertDue: boolean;
   hasVisibleChange: boolean;
 }

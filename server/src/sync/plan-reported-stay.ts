@@ -106,12 +106,15 @@ function isLaterPeriod(
   timeZone: string | null,
   now: Date,
 ): boolean {
+  if (reported.arrivalAt >= stored.departureAt) {
+    return true;
+  }
+  if (reported.arrivalAt <= now) {
+    return false;
+  }
   const reportedDate = getLocalDate(reported.sourceArrival, timeZone);
   const storedDate = getLocalDate(stored.sourceArrival, timeZone);
-  const isLaterDay =
-    reportedDate !== null && storedDate !== null && reportedDate > storedDate;
   return (
-    (isLaterDay && reported.arrivalAt > now) ||
-    reported.arrivalAt >= stored.departureAt
+    reportedDate !== null && storedDate !== null && reportedDate > storedDate
   );
 }

@@ -6,8 +6,6 @@ import {Connection} from '../connections/connection.entity';
 const LEASE_DURATION = '15 seconds';
 const POLL_INTERVAL_WITHOUT_DEVICES = '15 minutes';
 const PRE_CHECKOUT_LEAD = '30 seconds';
-/** Spreads the syncs that fall due together over several ticks. */
-const MAX_CLAIMS_PER_TICK = 100;
 
 // Leases measure whether an instance is alive, so they use the database's time, not `Clock`.
 const IS_UNLEASED = '(lease_id IS NULL OR lease_expires_at < now())';
@@ -94,16 +92,20 @@ export class SyncQueue {
   }
 
   /** `providerIds` leaves the connections of a newer release's providers to its instances. */
-  claimDueSyncs(providerIds: string[], now: Date): Promise<SyncLease[]> {
+  claimDueSyncs(
+    providerIds: string[],
+    now: Date,
+    limit: number,
+  ): Promise<SyncLease[]> {
     return this.claimLeases(
       `id = ANY (ARRAY(
         SELECT id FROM connection due
         WHERE provider = ANY (:providerIds) AND ${IS_UNLEASED}
           AND (${IS_REQUESTED} OR (${IS_POLL_DUE}) OR ${IS_PRE_CHECKOUT_SYNC_DUE})
         ORDER BY ${IS_REQUESTED} DESC, next_poll_at
-        LIMIT ${MAX_CLAIMS_PER_TICK}
+        LIMIT :limit
         FOR NO KEY UPDATE SKIP LOCKED))`,
-      {providerIds, now},
+      {providerIds, now, limit},
     );
   }
 

@@ -1,3 +1,4 @@
+import {performance} from 'node:perf_hooks';
 import {setTimeout as delay} from 'node:timers/promises';
 import {
   type BeforeApplicationShutdown,
@@ -10,6 +11,7 @@ import {BookingSourceRegistry} from '../booking-sources/booking-source.registry'
 import {Clock} from '../clock/clock';
 import {Ticker} from '../clock/ticker';
 import {ApiException, createNotFoundException} from '../common/api-exception';
+import {getNextClaimLimit, INITIAL_CLAIM_LIMIT} from './claim-limit';
 import {type SyncLease, SyncQueue} from './sync-queue.service';
 import {SyncRunner} from './sync-runner.service';
 
@@ -25,6 +27,8 @@ const COMPLETION_CHECK_INTERVAL_MS = 100;
 export class SyncScheduler implements OnModuleInit, BeforeApplicationShutdown {
   private readonly logger = new Logger(SyncScheduler.name);
   private readonly activeSyncs = new Map<SyncLease, Promise<void>>();
+  private claimLimit = INITIAL_CLAIM_LIMIT;
+  private eventLoopTimes = performance.eventLoopUtilization();
   private isShuttingDown = false;
 
   constructor(
@@ -87,12 +91,14 @@ export class SyncScheduler implements OnModuleInit, BeforeApplicationShutdown {
   }
 
   private async startDueSyncs(): Promise<void> {
+    this.updateClaimLimit();
     const providerIds = this.registry
       .listSources()
       .map(source => source.description.id);
     const leases = await this.queue.claimDueSyncs(
       providerIds,
       this.clock.getNow(),
+      this.claimLimit,
     );
     const intervalMs = Math.min(
       START_WINDOW_MS / leases.length,
@@ -102,11 +108,16 @@ export class SyncScheduler implements OnModuleInit, BeforeApplicationShutdown {
     leases.sort(
       (first, second) => Number(second.hasWebhook) - Number(first.hasWebhook),
     );
-    // On a busy instance these timers fire late, which postpones the next claim.
     for (const lease of leases) {
       void this.startSync(lease);
       await delay(intervalMs);
     }
+  }
+
+  private updateClaimLimit(): void {
+    const {utilization} = performance.eventLoopUtilization(this.eventLoopTimes);
+    this.eventLoopTimes = performance.eventLoopUtilization();
+    this.claimLimit = getNextClaimLimit(this.claimLimit, utilization);
   }
 
   /** Without the lease, the request is left to the lease's holder or to the next tick. */

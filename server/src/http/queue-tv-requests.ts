@@ -1,0 +1,58 @@
+import {RouteConfig} from '@nestjs/platform-fastify';
+import type {FastifyReply, onRouteHookHandler} from 'fastify';
+import pLimit, {type LimitFunction} from 'p-limit';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    isQueued?: boolean;
+  }
+}
+
+/** The rest of the pool stays free for hosts, webhooks and periodic tasks. */
+const POOL_SHARE = 0.75;
+
+/** Makes a route's requests wait in the instance's queue of TV requests. */
+export function QueueRequests(): MethodDecorator {
+  return RouteConfig({isQueued: true});
+}
+
+/** Resolves with the function that ends the turn. */
+function waitForTurn(limit: LimitFunction): Promise<() => void> {
+  return new Promise(startTurn => {
+    void limit(() => new Promise<void>(endTurn => startTurn(endTurn)));
+  });
+}
+
+/**
+ * Thousands of TVs call at the same instant after a restart or a common checkout time. Served all
+ * at once, they would share the pool until each has timed out, and their retries would sustain that.
+ */
+export function createRequestQueue(
+  databasePoolSize: number,
+): onRouteHookHandler {
+  const limit = pLimit(Math.floor(databasePoolSize * POOL_SHARE));
+  const endTurnByReply = new WeakMap<FastifyReply, () => void>();
+  return route => {
+    const {config, handler} = route;
+    if (!config?.isQueued) {
+      return;
+    }
+    route.handler = async function (request, reply) {
+      const endTurn = await waitForTurn(limit);
+      endTurnByReply.set(reply, endTurn);
+      try {
+        // A TV that has stopped waiting repeats its request.
+        return reply.raw.destroyed
+          ? undefined
+          : await handler.call(this, request, reply);
+      } finally {
+        endTurn();
+      }
+    };
+    // The handler also awaits the transmission, for which a slow TV must not keep its turn.
+    route.onSend = (_request, reply, _payload, done) => {
+      endTurnByReply.get(reply)?.();
+      done();
+    };
+  };
+}
