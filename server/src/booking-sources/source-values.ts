@@ -8,8 +8,6 @@ import type {
   SourceTime,
 } from './booking-source.types';
 
-export {DAY_MS};
-
 const MAX_ID_LENGTH = 255;
 const MAX_TEXT_LENGTH = 200;
 const TIME_FORMATS = ['H:mm', 'H:mm:ss', 'h:mm a', 'h:mma', 'h a', 'ha'];

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {Injectable} from '@nestjs/common';
 import {DataSource, type EntityManager, LessThan} from 'typeorm';
 import {Connection} from '../connections/connection.entity';
+import {UPDATE_LOCK} from '../database/row-locks';
 
 const LEASE_DURATION = '15 seconds';
 const POLL_INTERVAL_WITHOUT_DEVICES = '15 minutes';
@@ -133,7 +134,7 @@ export class SyncQueue {
   ): Promise<Connection | null> {
     return manager.findOne(Connection, {
       where: {id: connectionId, leaseId},
-      lock: {mode: 'for_no_key_update'},
+      lock: UPDATE_LOCK,
     });
   }
 
