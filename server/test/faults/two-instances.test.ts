@@ -50,9 +50,13 @@ it('starts one run and sends one alert when both instances find silent TVs', asy
   const rental = await createRental(server);
   await rental.addTv('Bedroom');
   const stay = await rental.bookStay(ANA);
-  server.clock.setNow('2030-06-12T10:00:00Z');
+  const instances = await startTwoProcesses(server);
+  const setNow = (now: string) =>
+    Promise.all(instances.map(instance => instance.setNow(now)));
 
-  await startTwoProcesses(server);
+  await setNow(ANA.departureAt);
+  await expect.poll(rental.listRuns).not.toEqual([]);
+  await setNow('2030-06-12T10:00:00Z');
 
   await expect.poll(rental.listAlerts).toMatchObject([{type: 'deviceSilent'}]);
   expect(await rental.listRuns()).toMatchObject([
