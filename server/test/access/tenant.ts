@@ -64,15 +64,13 @@ export async function createTenant(
     image: Buffer.from('image'),
     thumbnail: Buffer.from('thumbnail'),
   });
-  await server.app
-    .get(AlertsService)
-    .raiseAlert(manager, {
-      hostId: host.id,
-      type: 'partialCheckout',
-      dedupeKey: run.id,
-      propertyId: property.id,
-      runId: run.id,
-    });
+  await server.app.get(AlertsService).raiseAlert(manager, {
+    hostId: host.id,
+    type: 'partialCheckout',
+    dedupeKey: run.id,
+    propertyId: property.id,
+    runId: run.id,
+  });
 
   return {
     host,

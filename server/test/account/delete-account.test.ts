@@ -13,14 +13,12 @@ async function createAccount() {
   const device = await insertDevice(server, property, {roomLabel: 'Loft'});
   await insertStay(server, property);
   await insertRun(server, property, device);
-  await server.app
-    .get(AlertsService)
-    .raiseAlert(server.dataSource.manager, {
-      hostId: host.id,
-      type: 'setupIncomplete',
-      dedupeKey: 'key',
-      propertyId: property.id,
-    });
+  await server.app.get(AlertsService).raiseAlert(server.dataSource.manager, {
+    hostId: host.id,
+    type: 'setupIncomplete',
+    dedupeKey: 'key',
+    propertyId: property.id,
+  });
   return {host, property, device};
 }
 
