@@ -48,6 +48,11 @@ export async function createApp(
     .getInstance()
     .addHook('onRoute', createRequestQueue(settings.databasePoolSize))
     .addHook('onRequest', skipIgnoredBody)
+    .addHook('onRequest', (_request, reply, done) => {
+      // Android's and iOS's HTTP caches would write guest names and Wi-Fi passwords to disk.
+      void reply.header('cache-control', 'no-store');
+      done();
+    })
     .addHook('preClose', done => {
       // Otherwise a request in progress leaves an idle connection, which delays the shutdown.
       app.getHttpServer().keepAliveTimeout = 1;

@@ -29,7 +29,6 @@ footer{margin:24px 16px 0;color:#b8c3d9;font-size:14px}`;
 /** The page's address can hold a sign-in token, so it loads nothing, and is neither cached nor passed on. */
 export const LANDING_PAGE_HEADERS = {
   'content-type': 'text/html; charset=utf-8',
-  'cache-control': 'no-store',
   'referrer-policy': 'no-referrer',
   'x-robots-tag': 'noindex',
   'content-security-policy': `default-src 'none'; frame-ancestors 'none'; style-src 'sha256-${createHash('sha256').update(STYLE).digest('base64')}'`,

@@ -18,6 +18,14 @@ it('is healthy when the database answers', async () => {
   expect(response).toMatchObject({status: 200, body: {status: 'ok'}});
 });
 
+it('forbids caching of a reply', async () => {
+  const {token} = await signInHost(server);
+
+  const {headers} = await server.request('GET', '/properties', {token});
+
+  expect(headers.get('cache-control')).toBe('no-store');
+});
+
 it.each([
   ['/sign-in?token=PRIVATE1', '/sign-in'],
   ['/link/PRIVATE1', '/link/:code'],
