@@ -26,7 +26,7 @@ a:active{background:#275fa8}
 a:focus-visible{outline:3px solid #fff;outline-offset:3px}
 footer{margin:24px 16px 0;color:#b8c3d9;font-size:14px}`;
 
-/** The page's address can hold a sign-in token, so it loads nothing, and is neither cached nor passed on. */
+/** The page's address can hold a sign-in token, so it loads nothing and sends no referrer. */
 export const LANDING_PAGE_HEADERS = {
   'content-type': 'text/html; charset=utf-8',
   'referrer-policy': 'no-referrer',
