@@ -158,7 +158,14 @@ export const waitingRun = buildRun({
   ],
 });
 
-const runs = [partialRun, waitingRun, readyRun];
+export const withdrawnRun = buildRun({
+  id: createId(42),
+  result: 'partial',
+  startedAt: '2027-01-04T11:00:00.000Z',
+  devices: [buildRunDevice({result: 'withdrawn', apps: [], accounts: null})],
+});
+
+const runs = [partialRun, waitingRun, readyRun, withdrawnRun];
 
 /** The replies of GET routes, by path. */
 export const sampleReplies: Record<string, object> = {

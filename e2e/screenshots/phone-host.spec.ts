@@ -13,6 +13,7 @@ import {
   troubledProperty,
   vacantProperty,
   waitingRun,
+  withdrawnRun,
 } from './phone-host-samples';
 
 type Replies = Record<string, object | ((route: Route) => unknown)>;
@@ -214,6 +215,7 @@ for (const [language, texts] of Object.entries({en, de})) {
       partial: partialRun,
       ready: readyRun,
       waiting: waitingRun,
+      withdrawn: withdrawnRun,
     })) {
       test(`${name} run`, async ({openSamplePhone}) => {
         const phone = await openSamplePhone(language, `runs/${run.id}`);
