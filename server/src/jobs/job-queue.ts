@@ -13,6 +13,7 @@ import {
   runOnce,
   type TaskList,
 } from 'graphile-worker';
+import {Pool} from 'pg';
 import {DataSource, type EntityManager} from 'typeorm';
 import {Ticker} from '../clock/ticker';
 import {Settings} from '../config/settings';
@@ -35,14 +36,24 @@ interface JobOptions {
 export class JobQueue implements OnModuleInit, OnModuleDestroy {
   private readonly logger = new Logger(JobQueue.name);
   private readonly taskList: TaskList = {};
+  private readonly pool: Pool;
   private runner: Runner | null = null;
   private isShuttingDown = false;
 
   constructor(
-    private readonly settings: Settings,
+    settings: Settings,
     private readonly dataSource: DataSource,
     private readonly ticker: Ticker,
-  ) {}
+  ) {
+    // A runner removes the error listeners of its own pool when it stops, and a later error would end the process.
+    this.pool = new Pool({
+      connectionString: settings.databaseUrl,
+      max: WORKER_POOL_SIZE,
+    });
+    const logError = (error: Error): void => this.logger.warn(error.message);
+    this.pool.on('error', logError);
+    this.pool.on('connect', client => client.on('error', logError));
+  }
 
   onModuleInit(): void {
     this.ticker.register('unlockAbandonedJobs', RECOVERY_INTERVAL_MS, () =>
@@ -53,6 +64,7 @@ export class JobQueue implements OnModuleInit, OnModuleDestroy {
   async onModuleDestroy(): Promise<void> {
     this.isShuttingDown = true;
     await this.runner?.stop();
+    await this.pool.end();
   }
 
   registerTask<Payload>(
@@ -95,7 +107,7 @@ export class JobQueue implements OnModuleInit, OnModuleDestroy {
   }
 
   private async startRunner(): Promise<void> {
-    if (this.runner !== null) {
+    if (this.runner !== null || this.isShuttingDown) {
       return;
     }
     const runner = await run({
@@ -126,8 +138,7 @@ export class JobQueue implements OnModuleInit, OnModuleDestroy {
 
   private getRunnerOptions(): RunnerOptions {
     return {
-      connectionString: this.settings.databaseUrl,
-      maxPoolSize: WORKER_POOL_SIZE,
+      pgPool: this.pool,
       taskList: this.taskList,
       // Nest's shutdown hooks stop the runner.
       noHandleSignals: true,
