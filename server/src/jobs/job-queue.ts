@@ -18,8 +18,9 @@ import {DataSource, type EntityManager} from 'typeorm';
 import {Ticker} from '../clock/ticker';
 import {Settings} from '../config/settings';
 
-const CONCURRENT_JOB_COUNT = 8;
-const WORKER_POOL_SIZE = 4;
+const CONCURRENT_JOB_COUNT = 4;
+/** One connection for each worker, and one each to listen, to record outcomes and to reset locks. */
+const WORKER_POOL_SIZE = CONCURRENT_JOB_COUNT + 3;
 const DEFAULT_MAX_ATTEMPTS = 15;
 const RECOVERY_INTERVAL_MS = 60_000;
 const DATABASE_RETRY_INTERVAL_MS = 1000;
