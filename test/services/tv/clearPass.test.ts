@@ -2,6 +2,7 @@ import {SETUP_ACCOUNT} from '../../../dev/fakes/tv/FakeDeviceCleaner';
 import {CLEAR_TIMEOUT_MS} from '../../../src/services/tv/device/ClearPass';
 import {DAY_MS, MINUTE_MS, SECOND_MS} from '../../../src/utils/timeUnits';
 import {createStay} from './support/scheduleFactories';
+import {startCheckout} from './support/startCheckout';
 import {
   advanceTime,
   GUEST_ACCOUNT,
@@ -11,16 +12,6 @@ import {
 } from './support/TestTv';
 
 setUpFakeTime();
-
-async function startCheckout(
-  deviceState: Parameters<typeof startLinkedTv>[1] = {},
-) {
-  const tv = await startLinkedTv([createStay('Ana', -5, 2)], deviceState);
-  tv.device.addAccount(GUEST_ACCOUNT);
-  tv.device.signIn('com.plexapp.android');
-  await tv.advanceToHour(2);
-  return tv;
-}
 
 describe('a clear pass', () => {
   it('works on 4 apps at a time', async () => {

@@ -1,6 +1,7 @@
 import {createFakeApp, FAKE_APPS} from '../../../dev/fakes/tv/fakeApps';
 import {SETUP_ACCOUNT} from '../../../dev/fakes/tv/FakeDeviceCleaner';
 import {createActivation, createStay} from './support/scheduleFactories';
+import {startCheckout} from './support/startCheckout';
 import {
   GUEST_ACCOUNT,
   NETFLIX,
@@ -9,16 +10,6 @@ import {
 } from './support/TestTv';
 
 setUpFakeTime();
-
-async function startCheckout(
-  deviceState: Parameters<typeof startLinkedTv>[1] = {},
-) {
-  const tv = await startLinkedTv([createStay('Ana', -5, 2)], deviceState);
-  tv.device.addAccount(GUEST_ACCOUNT);
-  tv.device.signIn('com.plexapp.android');
-  await tv.advanceToHour(2);
-  return tv;
-}
 
 describe('what a pass clears (rule 14)', () => {
   const SECOND_ACCOUNT = {type: 'com.google', name: 'office@example.com'};
