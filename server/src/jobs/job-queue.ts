@@ -102,7 +102,7 @@ export class JobQueue implements OnModuleInit, OnModuleDestroy {
     );
   }
 
-  /** Runs jobs one after another until none is due. */
+  /** Runs jobs one after another until none is due, and records their outcomes. */
   async runDueJobs(): Promise<void> {
     await runOnce(this.getRunnerOptions());
   }
@@ -115,8 +115,6 @@ export class JobQueue implements OnModuleInit, OnModuleDestroy {
       ...this.getRunnerOptions(),
       concurrency: CONCURRENT_JOB_COUNT,
       parsedCronItems: [],
-      // Without batching, a failure to record a job's outcome is an unhandled rejection, which ends the process.
-      preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     });
     runner.events.once('stop', () => (this.runner = null));
     this.runner = runner;
@@ -143,6 +141,9 @@ export class JobQueue implements OnModuleInit, OnModuleDestroy {
       taskList: this.taskList,
       // Nest's shutdown hooks stop the runner.
       noHandleSignals: true,
+      // Without batching, nothing awaits the write of a job's outcome: a runner
+      // stops before it commits, and its failure is an unhandled rejection.
+      preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
       // The metadata of a log call is dropped, because it holds the job's payload.
       logger: new WorkerLogger(
         () => (level, message) =>
