@@ -128,4 +128,9 @@ export interface BookingSource {
   getAccountId(credential: Credential): string;
   /** Returns a complete snapshot or throws; it never returns part of one. */
   readSnapshot(context: ReadContext): Promise<SourceSnapshot>;
+  /** Reads, in one request, the stays in `properties` of the bookings that changed last. */
+  readRecentStays?(
+    context: ReadContext,
+    properties: SourceProperty[],
+  ): Promise<SourceStay[]>;
 }

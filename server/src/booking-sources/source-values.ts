@@ -91,6 +91,13 @@ export function getOrderingMs(time: SourceTime): number {
   return Date.parse('instant' in time ? time.instant : time.date);
 }
 
+export function compareArrivals(
+  first: {arrival: SourceTime},
+  second: {arrival: SourceTime},
+): number {
+  return getOrderingMs(first.arrival) - getOrderingMs(second.arrival);
+}
+
 export function isChronological(
   arrival: SourceTime,
   departure: SourceTime,

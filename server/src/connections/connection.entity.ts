@@ -74,6 +74,10 @@ export class Connection {
   @Column('integer', {default: 0})
   servedRequestCount!: number;
 
+  /** Incremented by each import that changes a stay. */
+  @Column('integer', {default: 0})
+  importVersion!: number;
+
   /** Identifies the sync in progress. Only that sync may store its result. */
   @Column('uuid', {nullable: true})
   leaseId!: string | null;

@@ -58,6 +58,10 @@ export class Property {
   @Column('boolean', {default: false})
   isMissingFromSource!: boolean;
 
+  /** The connection's `importVersion` after the last import that changed a stay of this property. */
+  @Column('integer', {default: 0})
+  importVersion!: number;
+
   @Column('text', {default: 'en'})
   language!: Language;
 

@@ -4,24 +4,10 @@ import type {
   SourceProperty,
   SourceSnapshot,
 } from '../booking-sources/booking-source.types';
-import type {Property} from '../properties/property.entity';
+import type {SyncedProperty} from './synced-properties';
 
 const FALLBACK_CHECK_IN_TIME = '15:00';
 const FALLBACK_CHECKOUT_TIME = '11:00';
-
-/** The columns of a property that a sync reads. */
-export type SyncedProperty = Pick<
-  Property,
-  | 'id'
-  | 'externalId'
-  | 'name'
-  | 'groupName'
-  | 'timeZone'
-  | 'defaultCheckInTime'
-  | 'defaultCheckoutTime'
-  | 'hasHostSettings'
-  | 'isMissingFromSource'
->;
 
 interface PropertyPlan {
   /** Every property of the connection, as it is after the sync. */
@@ -92,5 +78,6 @@ function mergeProperty(
       FALLBACK_CHECKOUT_TIME,
     hasHostSettings: hostSettings !== undefined,
     isMissingFromSource: false,
+    importVersion: stored?.importVersion ?? 0,
   };
 }

@@ -1,41 +1,33 @@
 import {Injectable} from '@nestjs/common';
 import type {EntityManager} from 'typeorm';
 import type {SourceSnapshot} from '../booking-sources/booking-source.types';
-import {Clock} from '../clock/clock';
-import {groupBy} from '../common/group-by';
 import type {Connection} from '../connections/connection.entity';
 import {EventPublisher} from '../events/event-publisher';
-import {ReservationWriter} from '../reservations/reservation-writer.service';
-import {Reservation} from '../reservations/reservation.entity';
-import {
-  planPropertyChanges,
-  type SyncedProperty,
-} from './plan-property-changes';
-import {planStayChanges} from './plan-stay-changes';
-
-/** For this long after its departure, a late extension resumes a stay instead of creating one. */
-const ENDED_STAY_LOOKBACK_MS = 2 * 24 * 60 * 60_000;
+import {planPropertyChanges} from './plan-property-changes';
+import {StayImporter} from './stay-importer.service';
+import {lockProperties, type SyncedProperty} from './synced-properties';
 
 /** Writes the difference between a snapshot and the stored rows, in a fixed number of queries. */
 @Injectable()
 export class SnapshotImporter {
   constructor(
-    private readonly clock: Clock,
     private readonly events: EventPublisher,
-    private readonly writer: ReservationWriter,
+    private readonly stayImporter: StayImporter,
   ) {}
 
-  /** `manager` must be in a transaction that has locked or created `connection`. */
+  /**
+   * `connection` is the row as it was before `snapshot` was read. `manager` must be in a
+   * transaction that has locked or created it.
+   */
   async importSnapshot(
     manager: EntityManager,
     connection: Connection,
     snapshot: SourceSnapshot,
   ): Promise<void> {
-    const isFeed = connection.kind === 'calendarFeed';
     const {properties, changedProperties} = planPropertyChanges(
       await lockProperties(manager, connection.id),
       snapshot,
-      isFeed,
+      connection.kind === 'calendarFeed',
     );
     if (changedProperties.length > 0) {
       await upsertProperties(manager, connection, changedProperties);
@@ -51,52 +43,21 @@ export class SnapshotImporter {
       );
     }
 
-    const now = this.clock.getNow();
-    const storedStays = groupBy(
-      await loadImportedStays(manager, properties, now),
-      stay => stay.propertyId,
-    );
-    const sourceStays = groupBy(
-      snapshot.stays,
-      stay => stay.propertyExternalId,
-    );
     const listedIds = new Set(
       snapshot.properties.map(property => property.externalId),
     );
     const hasUnidentifiedStay = snapshot.skippedRecords.some(
       record => record.recordType === 'stay' && record.recordId === null,
     );
-
-    const changedStays = properties.flatMap(property =>
-      planStayChanges({
-        property,
-        storedStays: storedStays.get(property.id) ?? [],
-        sourceStays: sourceStays.get(property.externalId) ?? [],
-        isFeed,
-        isComplete:
-          !hasUnidentifiedStay &&
-          (listedIds.has(property.externalId) || property.isMissingFromSource),
-        now,
-      }),
-    );
-    if (changedStays.length > 0) {
-      await this.writer.saveReservations(manager, changedStays);
-    }
+    await this.stayImporter.importStays(manager, {
+      connection,
+      properties,
+      stays: snapshot.stays,
+      isComplete: property =>
+        !hasUnidentifiedStay &&
+        (listedIds.has(property.externalId) || property.isMissingFromSource),
+    });
   }
-}
-
-/** The lock keeps a host's change of the time settings from interleaving with the comparison. */
-function lockProperties(
-  manager: EntityManager,
-  connectionId: string,
-): Promise<SyncedProperty[]> {
-  return manager.query<SyncedProperty[]>(
-    `SELECT id, external_id AS "externalId", name, group_name AS "groupName", time_zone AS "timeZone",
-       default_check_in_time AS "defaultCheckInTime", default_checkout_time AS "defaultCheckoutTime",
-       has_host_settings AS "hasHostSettings", is_missing_from_source AS "isMissingFromSource"
-     FROM property WHERE connection_id = $1 ORDER BY id FOR NO KEY UPDATE`,
-    [connectionId],
-  );
 }
 
 async function upsertProperties(
@@ -116,21 +77,4 @@ async function upsertProperties(
        is_missing_from_source = excluded.is_missing_from_source`,
     [connection.hostId, connection.id, JSON.stringify(properties)],
   );
-}
-
-function loadImportedStays(
-  manager: EntityManager,
-  properties: SyncedProperty[],
-  now: Date,
-): Promise<Reservation[]> {
-  return manager
-    .createQueryBuilder(Reservation, 'reservation')
-    .where('property_id = ANY (:propertyIds)', {
-      propertyIds: properties.map(property => property.id),
-    })
-    .andWhere('external_id IS NOT NULL')
-    .andWhere('COALESCE(late_checkout_at, departure_at) > :cutoff', {
-      cutoff: new Date(now.getTime() - ENDED_STAY_LOOKBACK_MS),
-    })
-    .getMany();
 }

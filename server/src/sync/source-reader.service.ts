@@ -6,7 +6,10 @@ import type {
   BookingSource,
   Credential,
   KnownStay,
+  ReadContext,
+  SourceProperty,
   SourceSnapshot,
+  SourceStay,
 } from '../booking-sources/booking-source.types';
 import {Clock} from '../clock/clock';
 import {Connection} from '../connections/connection.entity';
@@ -39,21 +42,18 @@ export class SourceReader {
   ) {}
 
   async readConnection(connection: Connection): Promise<SourceSnapshot> {
-    const source = this.registry.findSource(connection.provider);
-    if (source === undefined) {
-      throw new Error(
-        `No booking source is registered for provider=${connection.provider}`,
-      );
-    }
-    const credential = credentialSchema.parse(
-      JSON.parse(this.cipher.decrypt(connection.encryptedCredential)),
-    );
-    return this.readSnapshot(
-      connection.hostId,
-      source,
-      credential,
-      await this.loadKnownStays(connection.id),
-    );
+    const source = this.getSource(connection);
+    return source.readSnapshot(await this.loadContext(source, connection));
+  }
+
+  /** Returns no stays when the source cannot list its recent changes. */
+  async readRecentStays(
+    connection: Connection,
+    properties: SourceProperty[],
+  ): Promise<SourceStay[]> {
+    const source = this.getSource(connection);
+    const context = await this.loadContext(source, connection);
+    return source.readRecentStays?.(context, properties) ?? [];
   }
 
   readSnapshot(
@@ -62,7 +62,43 @@ export class SourceReader {
     credential: Credential,
     knownStays: KnownStay[],
   ): Promise<SourceSnapshot> {
-    return source.readSnapshot({
+    return source.readSnapshot(
+      this.createContext(hostId, source, credential, knownStays),
+    );
+  }
+
+  private getSource({provider}: Connection): BookingSource {
+    const source = this.registry.findSource(provider);
+    if (source === undefined) {
+      throw new Error(
+        `No booking source is registered for provider=${provider}`,
+      );
+    }
+    return source;
+  }
+
+  private async loadContext(
+    source: BookingSource,
+    {id, hostId, encryptedCredential}: Connection,
+  ): Promise<ReadContext> {
+    const credential = credentialSchema.parse(
+      JSON.parse(this.cipher.decrypt(encryptedCredential)),
+    );
+    return this.createContext(
+      hostId,
+      source,
+      credential,
+      await this.loadKnownStays(id),
+    );
+  }
+
+  private createContext(
+    hostId: string,
+    source: BookingSource,
+    credential: Credential,
+    knownStays: KnownStay[],
+  ): ReadContext {
+    return {
       credential,
       knownStays,
       now: this.clock.getNow(),
@@ -75,7 +111,7 @@ export class SourceReader {
         this.dataSource.manager.countBy(Connection, {
           provider: source.description.id,
         }),
-    });
+    };
   }
 
   private loadKnownStays(connectionId: string): Promise<KnownStay[]> {

@@ -59,7 +59,7 @@ export class SyncQueue {
 
   /**
    * For a caller that holds a property's lock, which a sync takes after the connection's, so
-   * waiting could deadlock. A locked connection has a sync under way that sees the caller's change.
+   * waiting could deadlock. A locked connection has a sync under way or owed, which sees the caller's change.
    */
   async requestSyncUnlessLocked(
     manager: EntityManager,

@@ -55,8 +55,8 @@ export class SyncRunner {
       return await this.storeResult(
         lease,
         initial.syncRequestCount,
-        async (manager, connection) => {
-          await this.importer.importSnapshot(manager, connection, snapshot);
+        async manager => {
+          await this.importer.importSnapshot(manager, initial, snapshot);
           return getHealthAfterSuccess(snapshot, startedAt);
         },
       );

@@ -12,6 +12,7 @@ import {Clock} from '../clock/clock';
 import {Ticker} from '../clock/ticker';
 import {ApiException, createNotFoundException} from '../common/api-exception';
 import {getNextClaimLimit, INITIAL_CLAIM_LIMIT} from './claim-limit';
+import {RecentChangesService} from './recent-changes.service';
 import {type SyncLease, SyncQueue} from './sync-queue.service';
 import {SyncRunner} from './sync-runner.service';
 
@@ -27,6 +28,7 @@ const COMPLETION_CHECK_INTERVAL_MS = 100;
 export class SyncScheduler implements OnModuleInit, BeforeApplicationShutdown {
   private readonly logger = new Logger(SyncScheduler.name);
   private readonly activeSyncs = new Map<SyncLease, Promise<void>>();
+  private readonly activeWebhooks = new Set<Promise<void>>();
   private claimLimit = INITIAL_CLAIM_LIMIT;
   private eventLoopTimes = performance.eventLoopUtilization();
   private isShuttingDown = false;
@@ -37,6 +39,7 @@ export class SyncScheduler implements OnModuleInit, BeforeApplicationShutdown {
     private readonly registry: BookingSourceRegistry,
     private readonly queue: SyncQueue,
     private readonly runner: SyncRunner,
+    private readonly recentChanges: RecentChangesService,
   ) {}
 
   onModuleInit(): void {
@@ -58,7 +61,10 @@ export class SyncScheduler implements OnModuleInit, BeforeApplicationShutdown {
     if (request === null) {
       throw createNotFoundException('Webhook');
     }
-    await this.startRequestedSync(request.connectionId);
+    const task = this.handleWebhook(request.connectionId).finally(() =>
+      this.activeWebhooks.delete(task),
+    );
+    this.activeWebhooks.add(task);
   }
 
   /** Resolves when a sync that began after this call has ended, on any instance. */
@@ -85,8 +91,18 @@ export class SyncScheduler implements OnModuleInit, BeforeApplicationShutdown {
   }
 
   async waitForActiveSyncs(): Promise<void> {
-    while (this.activeSyncs.size > 0) {
-      await Promise.all(this.activeSyncs.values());
+    while (this.activeSyncs.size + this.activeWebhooks.size > 0) {
+      await Promise.all([...this.activeSyncs.values(), ...this.activeWebhooks]);
+    }
+  }
+
+  private async handleWebhook(connectionId: string): Promise<void> {
+    try {
+      await this.recentChanges.importRecentChanges(connectionId);
+      await this.startRequestedSync(connectionId);
+    } catch (error) {
+      // The sync stays requested, and a later tick claims it.
+      this.logger.error({error, connectionId, message: 'Sync was not started'});
     }
   }
 

@@ -5,8 +5,10 @@ import {PropertyRescheduler} from './property-rescheduler.service';
 import {ProviderRequestLimiter} from './provider-request-limiter.service';
 import {ProviderToken} from './provider-token.entity';
 import {ProviderTokensService} from './provider-tokens.service';
+import {RecentChangesService} from './recent-changes.service';
 import {SnapshotImporter} from './snapshot-importer.service';
 import {SourceReader} from './source-reader.service';
+import {StayImporter} from './stay-importer.service';
 import {SyncQueue} from './sync-queue.service';
 import {SyncRunner} from './sync-runner.service';
 import {SyncScheduler} from './sync-scheduler.service';
@@ -19,8 +21,10 @@ import {WebhooksController} from './webhooks.controller';
     PropertyRescheduler,
     ProviderRequestLimiter,
     ProviderTokensService,
+    RecentChangesService,
     SnapshotImporter,
     SourceReader,
+    StayImporter,
     SyncQueue,
     SyncRunner,
     SyncScheduler,

@@ -1,9 +1,9 @@
 import {describe, expect} from 'vitest';
+import {HOUR_MS} from '../../src/common/time-units';
 import type {FakeProviderServer} from './fakes/fake-provider-server';
 import {API_SERVERS, createSourceTest, NOW} from './source-test';
 
 const {hostaway, guesty, apaleo} = API_SERVERS;
-const HOUR_MS = 60 * 60_000;
 
 function countTokenRequests(server: FakeProviderServer) {
   return server.requests.filter(request => request.isTokenRequest).length;

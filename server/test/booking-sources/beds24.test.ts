@@ -16,7 +16,7 @@ describe('beds24', () => {
   });
 
   it.for([0, null])(
-    'places unitId %s in a room type’s only unit',
+    'assigns unitId %s to a room type’s only unit',
     async (unitId, {server, connection}) => {
       server.addBooking({...CURRENT_BOOKING, overrides: {unitId}});
 

@@ -92,7 +92,7 @@ describe('cloudbeds', () => {
     expect(await connection.readStays()).toHaveLength(2);
   });
 
-  it('places a virtual room’s booking in its physical rooms', async ({
+  it('assigns a virtual room’s booking to its physical rooms', async ({
     server,
     connection,
   }) => {

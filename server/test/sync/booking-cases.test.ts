@@ -129,7 +129,7 @@ describe('times', () => {
     ]);
   });
 
-  it('asks the host for a missing zone and schedules nothing', async () => {
+  it('reports a missing zone instead of scheduling in UTC', async () => {
     const hostaway = await startProvider(sources, new FakeHostawayServer());
     hostaway.addUnit({id: 1, timeZone: null});
     hostaway.addBooking({

@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
+import {DAY_MS, MINUTE_MS} from '../../src/common/time-units';
 import {resolveStayTimes} from '../../src/sync/resolve-stay-times';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const FIRST_INSTANT_MS = Date.UTC(2026, 0, 1);
 const LAST_INSTANT_MS = Date.UTC(2032, 0, 1);
 const SEED = 20_270_110;

@@ -92,6 +92,7 @@ describe('a webhook', () => {
       ),
     );
     await finishSync();
+    await waitForSyncs(otherInstance);
 
     expect(account.readCount).toBe(2);
     expect(await connection.listCheckouts()).toEqual([EXTENDED_CHECKOUT]);

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {groupBy} from '../../common/group-by';
 import {BookingSourceError} from '../booking-source.error';
 import type {
   BookingSource,
@@ -6,14 +7,20 @@ import type {
   KnownStay,
   ProviderDescription,
   ReadContext,
+  SourceProperty,
   SourceSnapshot,
   SourceStay,
 } from '../booking-source.types';
-import {type DateWindow, getDateWindow, getOrderingMs} from '../source-values';
-import type {ApiProvider, Booking} from './api-provider.types';
+import {
+  compareArrivals,
+  type DateWindow,
+  getDateWindow,
+  getOrderingMs,
+} from '../source-values';
+import type {ApiProvider, Booking, Unit} from './api-provider.types';
 import {ApiReader} from './api-reader';
 import {createApiTransport, type TransportOptions} from './api-transport';
-import {type GuestStay, mapBookingToStays} from './booking-stays';
+import {mapBookingToStays} from './booking-stays';
 import {addGuestNames} from './guest-names';
 import {getPollIntervalMs} from './poll-interval';
 import {getBookingId} from './stay-periods';
@@ -52,11 +59,8 @@ export class ApiBookingSource implements BookingSource {
   }
 
   async readSnapshot(context: ReadContext): Promise<SourceSnapshot> {
-    const {now} = context;
-    const window = getDateWindow(now);
-    const reader = new ApiReader(
-      createApiTransport(this.provider, context, this.options),
-    );
+    const window = getDateWindow(context.now);
+    const reader = this.createReader(context);
     const {units, bookings} = await this.provider.readAccount(reader, window);
     // Lookups are occasional, so they do not count toward the poll interval.
     const pollIntervalMs = await getPollIntervalMs(
@@ -71,45 +75,56 @@ export class ApiBookingSource implements BookingSource {
       throw new BookingSourceError('responseMalformed');
     }
 
-    const unitsById = new Map(units.map(unit => [unit.externalId, unit]));
-    const properties = [...unitsById.values()].filter(
-      unit => !unit.linkedUnitIds,
-    );
-    const propertyIds = new Set(
-      properties.map(property => property.externalId),
-    );
-    const knownBookings = groupByBookingId(context.knownStays);
+    const unitsById = indexUnits(units);
     const allBookings = await this.addMissingBookings(
       reader,
       bookings,
-      knownBookings,
+      context.knownStays,
       window,
     );
-    const guestStays = allBookings
-      .flatMap(booking =>
-        mapBookingToStays(booking, {
-          unitsById,
-          knownStays: knownBookings.get(booking.id) ?? [],
-          now,
-        }),
-      )
-      .filter(({stay}) => propertyIds.has(stay.propertyExternalId));
-    const stays = await this.resolveGuestNames(reader, guestStays, context);
     return {
-      properties,
-      stays,
+      properties: [...unitsById.values()].filter(isProperty),
+      stays: await this.mapBookings(reader, allBookings, unitsById, context),
       skippedRecords: reader.skippedRecords,
       pollIntervalMs,
     };
+  }
+
+  async readRecentStays(
+    context: ReadContext,
+    properties: SourceProperty[],
+  ): Promise<SourceStay[]> {
+    const reader = this.createReader(context);
+    const bookings = await this.provider.listRecentBookings?.(
+      reader,
+      getDateWindow(context.now),
+    );
+    return this.mapBookings(
+      reader,
+      bookings ?? [],
+      indexUnits(properties),
+      context,
+    );
+  }
+
+  private createReader(context: ReadContext): ApiReader {
+    return new ApiReader(
+      createApiTransport(this.provider, context, this.options),
+    );
   }
 
   /** Reads by id the known bookings that left the window. Each booking is returned once. */
   private async addMissingBookings(
     reader: ApiReader,
     listedBookings: Booking[],
-    knownBookings: Map<string, KnownStay[]>,
+    knownStays: KnownStay[],
     window: DateWindow,
   ): Promise<Booking[]> {
+    // The earliest arrival comes first, so that stays in progress get the limited lookups.
+    const knownBookings = groupBy(
+      knownStays.toSorted(compareArrivals),
+      getBookingId,
+    );
     const bookingsById = new Map(
       listedBookings.map(booking => [booking.id, booking]),
     );
@@ -136,11 +151,22 @@ export class ApiBookingSource implements BookingSource {
     return [...bookingsById.values()];
   }
 
-  private async resolveGuestNames(
+  private async mapBookings(
     reader: ApiReader,
-    guestStays: GuestStay[],
+    bookings: Booking[],
+    unitsById: Map<string, Unit>,
     context: ReadContext,
   ): Promise<SourceStay[]> {
+    const knownBookings = groupBy(context.knownStays, getBookingId);
+    const guestStays = bookings
+      .flatMap(booking =>
+        mapBookingToStays(booking, {
+          unitsById,
+          knownStays: knownBookings.get(booking.id) ?? [],
+          now: context.now,
+        }),
+      )
+      .filter(({stay}) => isProperty(unitsById.get(stay.propertyExternalId)));
     const getGuestFirstName = this.provider.getGuestFirstName?.bind(
       this.provider,
       reader,
@@ -151,18 +177,12 @@ export class ApiBookingSource implements BookingSource {
   }
 }
 
-/** The earliest arrival comes first, so that stays in progress get the limited lookups. */
-function groupByBookingId(knownStays: KnownStay[]): Map<string, KnownStay[]> {
-  const groups = new Map<string, KnownStay[]>();
-  const orderedStays = [...knownStays].sort(
-    (first, second) =>
-      getOrderingMs(first.arrival) - getOrderingMs(second.arrival),
-  );
-  for (const stay of orderedStays) {
-    const bookingId = getBookingId(stay);
-    groups.set(bookingId, [...(groups.get(bookingId) ?? []), stay]);
-  }
-  return groups;
+function indexUnits(units: Unit[]): Map<string, Unit> {
+  return new Map(units.map(unit => [unit.externalId, unit]));
+}
+
+function isProperty(unit: Unit | undefined): boolean {
+  return unit !== undefined && !unit.linkedUnitIds;
 }
 
 function isSkipped({skippedRecords}: ApiReader, bookingId: string): boolean {

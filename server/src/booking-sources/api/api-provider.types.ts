@@ -82,6 +82,11 @@ export interface ApiProvider {
   readAccount(reader: ApiReader, window: DateWindow): Promise<Account>;
   /** Reads bookings whatever their dates, and omits those that do not exist. */
   getBookings(reader: ApiReader, bookingIds: string[]): Promise<Booking[]>;
+  /** For a provider that can order by update time: one page of the bookings that changed last. */
+  listRecentBookings?(
+    reader: ApiReader,
+    window: DateWindow,
+  ): Promise<Booking[]>;
   /** For a provider whose bookings hold no first name. */
   getGuestFirstName?(
     reader: ApiReader,

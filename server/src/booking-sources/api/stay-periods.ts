@@ -1,6 +1,6 @@
 import {HOUR_MS} from '../../common/time-units';
 import type {KnownStay} from '../booking-source.types';
-import {getOrderingMs} from '../source-values';
+import {compareArrivals, getOrderingMs} from '../source-values';
 import type {Segment} from './api-provider.types';
 
 // Consecutive nights can leave a gap from checkout time to check-in time. A night elsewhere
@@ -10,11 +10,7 @@ export const MAX_SAME_DAY_GAP_MS = 20 * HOUR_MS;
 /** Joins a guest's consecutive segments in one unit, so that no checkout falls between them. */
 export function mergeSegments(segments: Segment[]): Segment[] {
   const periods: Segment[] = [];
-  const orderedSegments = [...segments].sort(
-    (first, second) =>
-      getOrderingMs(first.arrival) - getOrderingMs(second.arrival),
-  );
-  for (const segment of orderedSegments) {
+  for (const segment of segments.toSorted(compareArrivals)) {
     const previous = periods.find(period => isContinuation(period, segment));
     if (!previous) {
       periods.push({...segment});
@@ -47,8 +43,9 @@ export function assignStayIds(
   knownStays: KnownStay[],
 ): Map<string, Segment> {
   const periodsById = new Map<string, Segment>();
+  const orderedStays = knownStays.toSorted(compareArrivals);
   const newPeriods = periods.filter(period => {
-    const knownStay = knownStays.find(
+    const knownStay = orderedStays.find(
       stay => !periodsById.has(stay.externalId) && isOverlapping(stay, period),
     );
     if (knownStay) {

@@ -1,3 +1,4 @@
+import type {z} from 'zod';
 import type {ApiProvider, Booking, Unit} from '../api/api-provider.types';
 import {type ApiReader, createPage, getRecordId} from '../api/api-reader';
 import type {DateWindow} from '../source-values';
@@ -13,6 +14,7 @@ import {
 
 const BASE_URL = 'https://api.hostaway.com/v1';
 const PAGE_SIZE = 100;
+const RECENT_BOOKING_COUNT = 20;
 const TOKEN_ACTIVATION_DELAY_MS = 1_000;
 // Without this parameter, `listingUnits` and `reservationUnit` are empty.
 const WITH_UNITS = {includeResources: 1};
@@ -58,6 +60,16 @@ export const hostawayProvider: ApiProvider = {
     );
     const records = bodies.flatMap(body => (body ? [body.result] : []));
     return reader.parseBookings(records, reservationSchema);
+  },
+
+  // Hostaway lists the most recently updated reservations first.
+  async listRecentBookings(reader, window) {
+    const {result} = await getReservationPage(
+      reader,
+      window,
+      RECENT_BOOKING_COUNT,
+    );
+    return reader.parseBookings(result, reservationSchema);
   },
 };
 
@@ -113,16 +125,11 @@ async function listBookings(
     const lastId = previousItems
       .map(item => getRecordId(item, 'id'))
       .findLast(id => id !== null);
-    const {result, count} = await reader.getResource(
-      'reservations',
-      {
-        ...WITH_UNITS,
-        departureStartDate: window.firstDepartureDate,
-        arrivalEndDate: window.lastArrivalDate,
-        limit: PAGE_SIZE,
-        afterId: lastId,
-      },
-      listSchema,
+    const {result, count} = await getReservationPage(
+      reader,
+      window,
+      PAGE_SIZE,
+      lastId,
     );
     return createPage(result, {
       previousItems,
@@ -131,4 +138,23 @@ async function listBookings(
     });
   });
   return reader.parseBookings(records, reservationSchema);
+}
+
+function getReservationPage(
+  reader: ApiReader,
+  window: DateWindow,
+  limit: number,
+  afterId?: string,
+): Promise<z.output<typeof listSchema>> {
+  return reader.getResource(
+    'reservations',
+    {
+      ...WITH_UNITS,
+      departureStartDate: window.firstDepartureDate,
+      arrivalEndDate: window.lastArrivalDate,
+      limit,
+      afterId,
+    },
+    listSchema,
+  );
 }

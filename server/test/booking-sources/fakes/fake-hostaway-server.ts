@@ -37,6 +37,15 @@ export class FakeHostawayServer extends FakeProviderServer {
     return parentId ? `${parentId}-${unitId}` : String(unitId);
   }
 
+  /** The most recently updated reservation is listed first. The others are in the order of their addition. */
+  override updateBooking(id: number, changes: Partial<FakeBooking>): void {
+    super.updateBooking(id, changes);
+    this.bookings = [
+      ...this.bookings.filter(booking => booking.id === id),
+      ...this.bookings.filter(booking => booking.id !== id),
+    ];
+  }
+
   protected createReply(request: FakeRequest): FakeReply {
     if (request.isTokenRequest) {
       return this.isValidTokenForm(request, this.accountId, 'general')

@@ -103,6 +103,19 @@ export abstract class FakeProviderServer {
     this.queuedReplies.push({reply, isMatch});
   }
 
+  /** Holds the reply to the next matching request until the returned function is called. */
+  holdNextReply(isMatch: (request: FakeRequest) => boolean): () => void {
+    let releaseReply = () => {};
+    const released = new Promise<void>(resolve => (releaseReply = resolve));
+    this.beforeReply = async request => {
+      if (isMatch(request)) {
+        this.beforeReply = async () => {};
+        await released;
+      }
+    };
+    return releaseReply;
+  }
+
   expireTokens(): void {
     this.tokenIssueTimesMs.clear();
   }
