@@ -3,7 +3,9 @@ import {SECOND_MS} from '../../../src/utils/timeUnits';
 import {
   createClearRequest,
   createStay,
+  getInstant,
   getTimeMs,
+  moveDeparture,
 } from './support/scheduleFactories';
 import {
   advanceTime,
@@ -56,6 +58,19 @@ describe('"I\'m still staying" (rule 19)', () => {
 
     expect(resumedStay).toMatchObject({id: ana.id, checkoutAtMs: getTimeMs(2)});
     expect(tv.signIns).toEqual([]);
+  });
+
+  it('is offered after an overlapping stay was cancelled', async () => {
+    const tv = await startLinkedTv([ana]);
+    await tv.run(runtime => runtime.checkOutNow());
+    const signedOutAna = {...ana, checkoutAt: getInstant(0)};
+    const iris = createStay('Iris', 0, 30);
+    await tv.updateSchedule({stays: [signedOutAna, iris]});
+    await tv.advanceToHour(1);
+
+    await tv.updateSchedule({stays: [signedOutAna, moveDeparture(iris, 1)]});
+
+    expect(getChoices(tv)).toEqual(['stillStaying', 'justWatching']);
   });
 
   it('replaces the unsent checkout, which would sign out the other TVs later', async () => {

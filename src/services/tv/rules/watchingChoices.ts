@@ -36,15 +36,16 @@ export function getWatchingChoices(
   return choices;
 }
 
-/** The stay that arrived last, if it was signed out before its booking's departure. */
+/** The latest stay that was signed out before its booking's departure, which is still ahead. */
 export function findResumableStay(
   {stays}: Timeline,
   nowMs: number,
 ): StoredStay | null {
-  const stay = stays
-    .filter(other => hasDuration(other) && other.arrivalAtMs <= nowMs)
-    .pop();
-  return stay && stay.checkoutAtMs <= nowMs && nowMs < stay.departureAtMs
-    ? stay
-    : null;
+  const resumableStays = stays.filter(
+    stay =>
+      hasDuration(stay) &&
+      stay.checkoutAtMs <= nowMs &&
+      nowMs < stay.departureAtMs,
+  );
+  return resumableStays.pop() ?? null;
 }
