@@ -23,7 +23,7 @@ export interface PassProgress {
 
 /** What the TV knows only while its process runs. */
 export interface TvStatus {
-  /** No app may be offered: the process starts, or a pass is due and has not begun. */
+  /** No app may be offered: the process starts, or a due action has not begun. */
   isWaiting: boolean;
   pass: PassProgress | null;
   rights: DeviceRights;

@@ -10,7 +10,7 @@ import type {
 import type {LaunchableApp} from '../native/tv/AppLauncher';
 
 export type TvScreen =
-  /** Storage is being read, or an overdue run waits for its sync attempt. */
+  /** Storage is being read, or a due action waits for its sync attempt. */
   | 'loading'
   | 'unlinkedHome'
   /** Linked, with guest mode off: an ordinary TV. */

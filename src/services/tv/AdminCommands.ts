@@ -30,7 +30,7 @@ export class AdminCommands {
       return {when: 'beforeNextStay'};
     }
     const timeline = getTimeline(schedule, activated, nowMs);
-    const atMs = getClearTimeMs(activated.activeStay, timeline);
+    const atMs = getClearTimeMs(activated.activeStay, timeline, nowMs);
     return atMs <= nowMs ? {when: 'now'} : {when: 'atCheckout', atMs};
   }
 

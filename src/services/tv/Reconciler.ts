@@ -64,7 +64,7 @@ export class Reconciler {
     this.wasOtherAppShown = true;
   }
 
-  /** After a boot or standby, even a pass that is just due may have missed an extension. */
+  /** After a boot or standby, the schedule can be outdated and the system clock wrong. */
   noteWake(): void {
     this.hasWoken = true;
   }
@@ -119,6 +119,9 @@ export class Reconciler {
   }
 
   private needsSyncAttempt(action: NextAction): boolean {
+    if (action.type === 'startStay' || action.type === 'skipRun') {
+      return this.hasWoken;
+    }
     if (action.type !== 'runPass') {
       return false;
     }
@@ -144,7 +147,7 @@ export class Reconciler {
           applyActivation(
             state.record,
             action.activation,
-            this.context.stateStore.getTimeline(),
+            stateStore.getTimeline(),
             nowMs,
             createUuid(),
           ),

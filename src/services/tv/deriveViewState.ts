@@ -122,7 +122,7 @@ function deriveStay(
     id: stay.id,
     isBooked: activeStay.isBooked,
     guestFirstName: shortenName(name ?? '') || null,
-    checkoutAtMs: getClearTimeMs(activeStay, timeline),
+    checkoutAtMs: getClearTimeMs(activeStay, timeline, nowMs),
     departureAtMs: stay.departureAtMs,
     wifi: bookedProperty?.wifi ?? null,
     hostNote: bookedProperty?.hostNote ?? null,

@@ -1,5 +1,10 @@
 import {TV_ROUTES} from '../../../dev/api/tvRoutes';
-import {DAY_MS, MINUTE_MS, SECOND_MS} from '../../../src/utils/timeUnits';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+} from '../../../src/utils/timeUnits';
 import {
   createClearRequest,
   createStay,
@@ -116,6 +121,88 @@ describe('the clock (rule 10)', () => {
     await advanceTime(10 * SECOND_MS);
 
     expect(tv.signIns).toEqual([]);
+  });
+});
+
+describe('a system clock that is ahead at boot (rule 10)', () => {
+  const mateo = createStay('Mateo', 6, 30);
+  const iris = createStay('Iris', 34, 50);
+
+  it('answers no run of a future stay while the server is reachable', async () => {
+    const tv = await startLinkedTv([mateo, iris]);
+    await tv.run(runtime => runtime.startWatching('justWatching'));
+    await tv.advanceToHour(4);
+    const resultCount = tv.results.length;
+    tv.server.setFault({type: 'delay', delayMs: SECOND_MS});
+    tv.cutPower();
+
+    await tv.powerOn({systemClockErrorMs: 36 * HOUR_MS});
+    await advanceTime(10 * SECOND_MS);
+
+    expect(tv.results).toHaveLength(resultCount);
+    expect(tv.screens).toEqual(['loading', 'roomReady']);
+  });
+
+  it('ends a stay that it started before the arrival, once the server has answered', async () => {
+    const tv = await startLinkedTv([mateo]);
+    await bootOfflineAtHour(tv, 1, 8 * HOUR_MS);
+    await advanceTime(MINUTE_MS);
+    tv.device.signIn(HULU);
+
+    await tv.setOnline(true);
+
+    expect(tv.signIns).toEqual([]);
+    expect(tv.view.screen).toBe('roomReady');
+  });
+
+  it('does not merge the next two stays into one', async () => {
+    const tv = await startLinkedTv([mateo, iris]);
+    await bootOfflineAtHour(tv, 1, 36 * HOUR_MS);
+    await advanceTime(MINUTE_MS);
+    await tv.setOnline(true);
+    await tv.advanceToHour(7);
+    tv.device.signIn(HULU);
+
+    await tv.advanceToHour(34);
+
+    expect(tv.signIns).toEqual([]);
+  });
+
+  async function watchOnWrongClock() {
+    const tv = await startLinkedTv([mateo]);
+    await bootOfflineAtHour(tv, 1, 36 * HOUR_MS);
+    await advanceTime(MINUTE_MS);
+    await tv.run(runtime => runtime.startWatching('justWatching'));
+    tv.device.signIn(HULU);
+    await tv.setOnline(true);
+    return tv;
+  }
+
+  it('keeps an unbooked stay until the next arrival', async () => {
+    const tv = await watchOnWrongClock();
+
+    await tv.advanceToHour(5.9);
+
+    expect(tv.signIns).toEqual([HULU]);
+  });
+
+  it('ends an unbooked stay at an arrival that was past by that clock', async () => {
+    const tv = await watchOnWrongClock();
+
+    await tv.advanceToHour(6);
+
+    expect(tv.signIns).toEqual([]);
+  });
+
+  it("keeps a stay that is in progress by the server's clock too", async () => {
+    const tv = await startLinkedTv([mateo]);
+    await bootOfflineAtHour(tv, 7, 8 * HOUR_MS);
+    await advanceTime(MINUTE_MS);
+    tv.device.signIn(HULU);
+
+    await tv.setOnline(true);
+
+    expect(tv.signIns).toEqual([HULU]);
   });
 });
 

@@ -29,16 +29,23 @@ export function removeName(stay: StoredStay): StoredStay {
 export function getClearTimeMs(
   activeStay: ActiveStay,
   timeline: Timeline,
+  nowMs: number,
 ): number {
-  const {id, checkoutAtMs} = timeline.activeStay ?? activeStay.lastKnown;
+  const {id, arrivalAtMs, checkoutAtMs} =
+    timeline.activeStay ?? activeStay.lastKnown;
+  const {isBooked, startedAtMs, precedingStayId} = activeStay;
+  // Rule 10: the stay began on a system clock that was ahead and has been corrected.
+  const isStartInFuture = startedAtMs > nowMs;
+  const wasStartedByArrival = isBooked && arrivalAtMs <= startedAtMs;
+  if (isStartInFuture && wasStartedByArrival && arrivalAtMs > nowMs) {
+    return nowMs;
+  }
+  const endsAfterStart = (stay: StoredStay): boolean =>
+    isStartInFuture
+      ? stay.checkoutAtMs > nowMs
+      : stay.checkoutAtMs > startedAtMs && stay.id !== precedingStayId;
   const otherArrivalsMs = timeline.stays
-    .filter(
-      stay =>
-        stay.id !== id &&
-        stay.id !== activeStay.precedingStayId &&
-        hasDuration(stay) &&
-        stay.checkoutAtMs > activeStay.startedAtMs,
-    )
+    .filter(stay => stay.id !== id && hasDuration(stay) && endsAfterStart(stay))
     .map(stay => stay.arrivalAtMs);
   return Math.min(checkoutAtMs, ...otherArrivalsMs);
 }

@@ -83,7 +83,7 @@ function findCheckout(
       ? createFullPass('checkout', unreportedStays[0].checkoutAtMs, missedRuns)
       : null;
   }
-  const clearTimeMs = getClearTimeMs(record.activeStay, timeline);
+  const clearTimeMs = getClearTimeMs(record.activeStay, timeline, nowMs);
   if (clearTimeMs > nowMs) {
     return null;
   }
@@ -153,7 +153,7 @@ function findNotice(
   timeline: Timeline,
   nowMs: number,
 ): NextAction | null {
-  const checkoutAtMs = getClearTimeMs(activeStay, timeline);
+  const checkoutAtMs = getClearTimeMs(activeStay, timeline, nowMs);
   return nowMs >= checkoutAtMs - NOTICE_LEAD_MS &&
     activeStay.announcedCheckoutAtMs !== checkoutAtMs
     ? {type: 'showNotice', checkoutAtMs}
