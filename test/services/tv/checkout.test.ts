@@ -91,6 +91,19 @@ describe('a scheduled checkout (rule 11)', () => {
     expect(tv.results).toHaveLength(1);
   });
 
+  it('is on time in a zone that the TV does not know', async () => {
+    const tv = await startLinkedTv([createStay('Ana', -5, 2)]);
+    await tv.updateSchedule({
+      property: createProperty({timeZone: 'Europe/Unknown'}),
+    });
+
+    await tv.advanceToHour(2);
+
+    expect(tv.results).toMatchObject([
+      {outcome: 'cleared', startedAt: getInstant(2)},
+    ]);
+  });
+
   it('reports the active stay in heartbeats', async () => {
     const ana = createStay('Ana', -5, 2);
 
