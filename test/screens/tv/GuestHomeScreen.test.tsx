@@ -108,6 +108,21 @@ describe('reminder', () => {
     ).toBeOnTheScreen();
   });
 
+  it('does not call an app unavailable on a TV without rights, which keeps it in the grid', async () => {
+    await renderTvApp(
+      createGuestHomeState({
+        reminderReason: 'missingRights',
+        unclearedItems: {appLabels: ['Netflix'], hasAccounts: true},
+      }),
+    );
+
+    expect(
+      screen.getByText(
+        'An earlier guest may still be signed in: Accounts on this TV, Netflix',
+      ),
+    ).toBeOnTheScreen();
+  });
+
   it('has no Check out without a stay', async () => {
     await renderTvApp(
       createGuestHomeState({stay: null, reminderReason: 'missingRights'}),

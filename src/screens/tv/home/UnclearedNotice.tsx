@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {useTvState} from '../../../hooks/tv/TvContext';
+import type {UnclearedItemsView} from '../../../stores/TvViewState';
 import type {Theme} from '../../../themes/Theme';
 import {useStyles} from '../../../themes/ThemeContext';
 
@@ -12,14 +13,28 @@ export function UnclearedNotice(): ReactElement | null {
   const {t} = useTranslation('tv');
   const styles = useStyles(createStyles);
   const items = useTvState(state => state.unclearedItems);
+  const lacksRights = useTvState(
+    state => state.reminderReason === 'missingRights',
+  );
   if (items === null) {
     return null;
   }
-  const sentences = [
-    items.hasAccounts && t('home.unclearedAccounts'),
-    items.appLabels.length > 0 &&
-      t('home.unclearedApps', {labels: items.appLabels.join(', ')}),
-  ];
+
+  function describeItems({appLabels, hasAccounts}: UnclearedItemsView): string {
+    // Without rights the apps stay in the grid, and the accounts cannot be listed.
+    if (lacksRights) {
+      const accountLabels = hasAccounts ? [t('progress.accounts')] : [];
+      const labels = [...accountLabels, ...appLabels].join(', ');
+      return t('home.possibleSignIns', {labels});
+    }
+    const sentences = [
+      hasAccounts && t('home.unclearedAccounts'),
+      appLabels.length > 0 &&
+        t('home.unclearedApps', {labels: appLabels.join(', ')}),
+    ];
+    return sentences.filter(Boolean).join(' ');
+  }
+
   return (
     <View style={styles.notice}>
       <Icon name="alert" size={16} tone="warning" />
@@ -28,7 +43,7 @@ export function UnclearedNotice(): ReactElement | null {
         tone="warning"
         numberOfLines={1}
         style={styles.text}>
-        {sentences.filter(Boolean).join(' ')}
+        {describeItems(items)}
       </AppText>
     </View>
   );
