@@ -3,7 +3,6 @@ import {sendWebhook} from './support/sendWebhook';
 
 /** The specification's limit. It is shorter than the TV's polling interval, so only the event stream meets it. */
 const SCHEDULE_CHANGE_TIMEOUT_MS = 5_000;
-const ADMIN_GESTURE_KEYS = ['Escape', 'm'];
 
 test('check 1: a fresh TV shows the manual reminder and Set up', async ({
   openTv,
@@ -23,10 +22,11 @@ test('check 2: the demo keeps every sign-in and ends on the QR code', async ({
   const tv = await openTv();
   await tv.signInGuest();
   const signIns = await tv.listSignIns();
+  const demoShown = tv.expectTransientText('This is a checkout');
 
   await tv.select('Set up');
 
-  await expect(tv.getText('This is a checkout')).toBeVisible();
+  await demoShown;
   await expect(
     tv.getText('That was a demo. Nothing was signed out.'),
   ).toBeVisible();
@@ -54,7 +54,7 @@ test('check 4: Guest Home greets Ana and shows the time left', async ({
 test('check 5: Check out now clears each app and the accounts', async ({
   openOccupiedTv,
 }) => {
-  const tv = await openOccupiedTv('Loft', {clearDelayMs: 1_500});
+  const tv = await openOccupiedTv('Loft', {isPaused: true});
 
   await tv.checkOutNow();
 
@@ -64,6 +64,7 @@ test('check 5: Check out now clears each app and the accounts', async ({
   await Promise.all(
     rowLabels.map(label => expect(tv.getText(label)).toBeVisible()),
   );
+  await tv.resumeClearing();
   await expect(tv.getText('Room ready')).toBeVisible();
   expect(await tv.listSignIns()).toEqual([]);
 });
@@ -73,8 +74,8 @@ test('check 6: two TVs sign out together at checkout', async ({
   openOccupiedTv,
 }) => {
   const tvs = [
-    await openOccupiedTv('Loft', {clearDelayMs: 1_500}),
-    await openOccupiedTv('Bedroom', {clearDelayMs: 1_500}),
+    await openOccupiedTv('Loft', {isPaused: true}),
+    await openOccupiedTv('Bedroom', {isPaused: true}),
   ];
 
   await server.setClock(CHECKOUT_TIME);
@@ -84,6 +85,7 @@ test('check 6: two TVs sign out together at checkout', async ({
       Promise.all(tvs.map(tv => tv.getText('Signing you out').isVisible())),
     )
     .toEqual([true, true]);
+  await Promise.all(tvs.map(tv => tv.resumeClearing()));
   for (const tv of tvs) {
     await expect(tv.getText('Room ready')).toBeVisible();
     expect(await tv.listSignIns()).toEqual([]);
@@ -110,7 +112,7 @@ test('check 8: a cancellation in Hostaway starts a run within 5 s', async ({
   home,
   openOccupiedTv,
 }) => {
-  const tv = await openOccupiedTv('Loft', {clearDelayMs: 1_500});
+  const tv = await openOccupiedTv('Loft', {isPaused: true});
 
   hostaway.updateBooking(ANA_BOOKING.id, {status: 'cancelled'});
   await sendWebhook(home.webhookUrl);
@@ -124,7 +126,7 @@ test('check 9: an update waits until the run ends', async ({
   server,
   openOccupiedTv,
 }) => {
-  const tv = await openOccupiedTv('Loft', {clearDelayMs: 2_000});
+  const tv = await openOccupiedTv('Loft', {isPaused: true});
   await server.setClock(CHECKOUT_TIME);
   await expect(tv.getText('Signing out…')).toBeVisible();
 
@@ -138,6 +140,7 @@ test('check 9: an update waits until the run ends', async ({
             resolve(getStatus().signedInLabels),
         );
         device.pushUpdate();
+        device.store.setState({isPaused: false});
       }),
   );
 
@@ -149,7 +152,7 @@ test('check 11: the admin gesture without the PIN leaves Admin locked', async ({
 }) => {
   const tv = await openOccupiedTv();
 
-  await tv.holdKeysUntil(ADMIN_GESTURE_KEYS, 'Enter admin PIN');
+  await tv.holdBackAndMenu();
   await tv.enterPin('1111');
 
   await expect(tv.getText('Wrong PIN. 4 tries left.')).toBeVisible();

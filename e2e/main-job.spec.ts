@@ -35,10 +35,7 @@ test('a calendar feed signs a guest out of two TVs', async ({
 }) => {
   feed.addBooking(ANA_BOOKING);
   const phone = await openPhone();
-  const tvs = [
-    await openTv({clearDelayMs: 1_500}),
-    await openTv({clearDelayMs: 1_500}),
-  ];
+  const tvs = [await openTv({isPaused: true}), await openTv({isPaused: true})];
   await signInByMail(phone, server);
   await connectFeed(phone, feed.credential.feedUrl);
   await linkTv(phone, tvs[0], 'Loft');
@@ -50,6 +47,7 @@ test('a calendar feed signs a guest out of two TVs', async ({
   await Promise.all(
     tvs.map(tv => expect(tv.getText('Signing you out')).toBeVisible()),
   );
+  await Promise.all(tvs.map(tv => tv.resumeClearing()));
   await Promise.all(
     tvs.map(tv => expect(tv.getText('Room ready')).toBeVisible()),
   );

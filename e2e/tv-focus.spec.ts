@@ -38,8 +38,7 @@ test('the arrow keys reach every control of Guest Home', async ({tv}) => {
 
 test('the arrow keys reach every control of the setup screen', async ({tv}) => {
   await tv.render(createUnlinkedState());
-  await tv.select('Set up');
-  await expect(tv.page.getByTestId('link-code')).toBeVisible();
+  await tv.openSetup();
 
   await expectEveryControlReachable(tv);
 });

@@ -32,6 +32,7 @@ test('a room move in a 40-room Apaleo hotel signs out only the vacated room', as
   await host.linkTv(neighborTv, (await host.findProperty('Room 102')).id);
   await host.linkTv(newRoomTv, (await host.findProperty('Room 140')).id);
   await expect(vacatedTv.getText('Welcome, Ana')).toBeVisible();
+  await expect(neighborTv.getText('Welcome, Ben')).toBeVisible();
   await vacatedTv.signInGuest();
   await neighborTv.signInGuest();
 
@@ -100,12 +101,13 @@ test('a notice shows over the running app 15 minutes before checkout', async ({
   await expect(
     tv.page.getByRole('application', {name: 'Netflix'}),
   ).toBeVisible();
+  const noticeShown = tv.expectTransientText(
+    'Checkout at 11:00: this TV will sign out of all apps.',
+  );
 
   await server.setClock('2027-01-17T10:45:00Z');
 
-  await expect(
-    tv.getText('Checkout at 11:00: this TV will sign out of all apps.'),
-  ).toBeVisible();
+  await noticeShown;
 });
 
 test('a TV that was unplugged at checkout signs out when it is plugged in', async ({
@@ -151,7 +153,7 @@ test('guest mode switched off on Admin reaches the server', async ({
   openOccupiedTv,
 }) => {
   const tv = await openOccupiedTv();
-  await tv.holdKeysUntil(['Escape', 'm'], 'Enter admin PIN');
+  await tv.holdBackAndMenu();
   await tv.enterPin(ADMIN_PIN);
 
   await tv.select(tv.page.getByRole('switch', {name: 'Guest mode'}));
@@ -187,8 +189,7 @@ test('"Request setup by e-mail" mails the setup steps', async ({
   openTv,
 }) => {
   const tv = await openTv();
-  await tv.select('Set up');
-  await tv.select('Skip demo');
+  await tv.openSetup();
 
   await tv.select('Request setup by e-mail');
   await tv.moveFocusTo(tv.page.getByRole('textbox', {name: 'E-mail address'}));

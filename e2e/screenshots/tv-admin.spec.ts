@@ -12,7 +12,7 @@ test('PIN pad', async ({tv}) => {
   await tv.render(createGuestHomeState());
   await tv.performAdminGesture();
   await tv.capture('pin');
-  await tv.enterDigits('111125');
+  await tv.enterPin('111125');
   await tv.capture('pin-rejected');
 });
 

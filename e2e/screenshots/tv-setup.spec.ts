@@ -38,8 +38,7 @@ for (const [language, setUpLabel] of [
 test.describe('setup by e-mail', () => {
   test.beforeEach(async ({tv}) => {
     await tv.render(createUnlinkedState());
-    await tv.select('Set up');
-    await tv.select('Skip demo');
+    await tv.openSetup();
     await tv.select('Request setup by e-mail');
     await tv.page.keyboard.type('marta@example.com');
   });

@@ -51,10 +51,23 @@ export class TvPage {
     await this.page.keyboard.press('Escape');
   }
 
+  /** For a text that a timer removes: call it before the action, and await it afterwards. The page checks each frame. */
+  async expectTransientText(text: string) {
+    await this.page.waitForFunction(
+      expectedText => document.body.innerText.includes(expectedText),
+      text,
+    );
+  }
+
+  /** Lets the demo play, because it can end before a press reaches "Skip demo". */
+  async openSetup() {
+    await this.select('Set up');
+    await expect(this.page.getByTestId('link-code')).toBeVisible();
+  }
+
   /** Goes from Unlinked Home to the link QR code, and returns its content. */
   async showLinkCode() {
-    await this.select('Set up');
-    await this.select('Skip demo');
+    await this.openSetup();
     return this.scanQrCode();
   }
 
@@ -64,11 +77,13 @@ export class TvPage {
     await this.select('Yes, check out');
   }
 
-  async holdKeysUntil(keys: string[], expectedText: string) {
+  /** The admin gesture, until the PIN pad shows. */
+  async holdBackAndMenu() {
+    const keys = ['Escape', 'm'];
     for (const key of keys) {
       await this.page.keyboard.down(key);
     }
-    await expect(this.getText(expectedText)).toBeVisible();
+    await expect(this.getText('Enter admin PIN')).toBeVisible();
     for (const key of keys) {
       await this.page.keyboard.up(key);
     }
@@ -109,6 +124,11 @@ export class TvPage {
       state => window.tvControls!.device.store.setState(state),
       changes,
     );
+  }
+
+  /** Continues the pass of a TV that was opened with `isPaused`. */
+  async resumeClearing() {
+    await this.setDeviceState({isPaused: false});
   }
 
   async setConnected(isConnected: boolean) {

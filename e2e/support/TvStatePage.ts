@@ -4,7 +4,7 @@ import {VIEW_NOW_MS} from '../../dev/fakes/tv/tvViewFactories';
 import type {TvViewState} from '../../src/stores/TvViewState';
 import {TvPage} from './TvPage';
 
-/** The TV's screens in any view state, without a server. The date stands still at `VIEW_NOW_MS`. */
+/** The TV's screens in any view state, without a server. The date is fixed at `VIEW_NOW_MS`. */
 export class TvStatePage extends TvPage {
   async render(state: TvViewState, hasBanners = true) {
     await this.page.clock.setFixedTime(VIEW_NOW_MS);
@@ -34,37 +34,31 @@ export class TvStatePage extends TvPage {
     await this.page.keyboard.up('Enter');
   }
 
-  async enterDigits(digits: string) {
-    for (const digit of digits) {
-      await this.select(digit);
-    }
-  }
-
   async openAdmin() {
     await this.performAdminGesture();
-    await this.enterDigits(FAKE_ADMIN_PIN);
+    await this.enterPin(FAKE_ADMIN_PIN);
     await expect(this.page.getByTestId('link-code')).toBeVisible();
   }
 
   async capture(name: string) {
     await expect(this.getFocusedControl()).toBeInViewport();
     await this.page.evaluate(() => document.fonts.ready);
-    await this.page.evaluate(waitUntilStill);
+    await this.page.evaluate(waitUntilBoundsAreStable);
     await this.page.screenshot({path: `screenshots/tv/${name}.png`});
   }
 }
 
 /** Runs in the page. Resolves when the focus animation and any scrolling have ended. */
-async function waitUntilStill() {
+async function waitUntilBoundsAreStable() {
   const requiredFrameCount = 15;
   let previousBounds = '';
-  for (let stillFrameCount = 0; stillFrameCount < requiredFrameCount;) {
+  for (let stableFrameCount = 0; stableFrameCount < requiredFrameCount;) {
     await new Promise(requestAnimationFrame);
     const control = document.activeElement!;
     const bounds = JSON.stringify(
       (control.firstElementChild ?? control).getBoundingClientRect(),
     );
-    stillFrameCount = bounds === previousBounds ? stillFrameCount + 1 : 0;
+    stableFrameCount = bounds === previousBounds ? stableFrameCount + 1 : 0;
     previousBounds = bounds;
   }
 }

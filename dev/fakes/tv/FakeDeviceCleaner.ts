@@ -19,6 +19,8 @@ export interface FakeDeviceState {
   /** Packages and accounts, by name, whose removal never settles. */
   hangingNames: string[];
   clearDelayMs: number;
+  /** While true, every removal waits. */
+  isPaused: boolean;
   updatePolicy: UpdatePolicy;
   updateStatus: 'none' | 'waiting' | 'installed';
   hasGuestPolicies: boolean;
@@ -41,6 +43,7 @@ const DEFAULT_STATE: FakeDeviceState = {
   failingNames: [],
   hangingNames: [],
   clearDelayMs: 0,
+  isPaused: false,
   updatePolicy: UNSET_POLICY,
   updateStatus: 'none',
   hasGuestPolicies: false,
@@ -154,13 +157,28 @@ export class FakeDeviceCleaner implements DeviceCleaner {
   }
 
   private async attemptRemoval(name: string): Promise<boolean> {
-    const {failingNames, hangingNames, clearDelayMs} = this.store.getState();
+    const {failingNames, hangingNames, clearDelayMs, isPaused} =
+      this.store.getState();
     if (hangingNames.includes(name)) {
       return new Promise(() => {});
+    }
+    if (isPaused) {
+      await this.waitUntilResumed();
     }
     if (clearDelayMs > 0) {
       await new Promise(resolve => setTimeout(resolve, clearDelayMs));
     }
     return !failingNames.includes(name);
+  }
+
+  private waitUntilResumed(): Promise<void> {
+    return new Promise(resolve => {
+      const unsubscribe = this.store.subscribe(({isPaused}) => {
+        if (!isPaused) {
+          unsubscribe();
+          resolve();
+        }
+      });
+    });
   }
 }
