@@ -73,12 +73,19 @@ describe('PIN pad', () => {
     expect(getButton('Close admin')).toBeOnTheScreen();
   });
 
-  it('empties the entry after a wrong PIN and says how many tries are left', async () => {
+  it('shows the remaining attempts after a wrong PIN', async () => {
     await performAdminGesture(createGuestHomeState());
 
     await enterPin('1111');
 
     expect(screen.getByText('Wrong PIN. 4 tries left.')).toBeOnTheScreen();
+  });
+
+  it('empties the entry after a wrong PIN', async () => {
+    await performAdminGesture(createGuestHomeState());
+
+    await enterPin('1111');
+
     expect(screen.getByLabelText('0 of 4 digits entered')).toBeOnTheScreen();
   });
 

@@ -160,7 +160,7 @@ describe('closing', () => {
     expect(queryHeading('Welcome, Ana')).toBeOnTheScreen();
   });
 
-  it('gives way to a checkout', async () => {
+  it('closes when a checkout starts', async () => {
     const {setState} = await openAdmin();
 
     await setState({

@@ -42,7 +42,7 @@ it("closes when another guest's stay begins", async () => {
   expect(queryHeading('Check out')).toBeNull();
 });
 
-it('gives way to the progress screen when the checkout starts', async () => {
+it('is replaced by the progress screen when the checkout starts', async () => {
   const {setState} = await openDialog();
 
   await setState({
@@ -55,14 +55,21 @@ it('gives way to the progress screen when the checkout starts', async () => {
 });
 
 describe('Check out now', () => {
-  it('first says that all TVs sign out, with the focus on Cancel', async () => {
+  it('first says that all TVs sign out', async () => {
     const {checkOutNow} = await openDialog();
 
     await press('Check out now');
 
     expect(screen.getByText(/^All TVs here sign out/)).toBeOnTheScreen();
-    expect(listPreferredFocusLabels()).toEqual(['Cancel']);
     expect(checkOutNow).not.toHaveBeenCalled();
+  });
+
+  it('starts its confirmation on Cancel', async () => {
+    await openDialog();
+
+    await press('Check out now');
+
+    expect(listPreferredFocusLabels()).toEqual(['Cancel']);
   });
 
   it('submits once on a double Select', async () => {

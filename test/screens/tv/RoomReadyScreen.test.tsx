@@ -3,7 +3,7 @@ import {createRoomReadyState} from '../../../dev/fakes/tv/tvViewFactories';
 import {MINUTE_MS} from '../../../src/utils/timeUnits';
 import {advanceTime, press, queryHeading, renderTvApp} from './renderTvApp';
 
-it('sums up the checkout', async () => {
+it('summarizes the checkout', async () => {
   await renderTvApp(createRoomReadyState());
 
   expect(

@@ -27,12 +27,17 @@ async function requestMail(email: string) {
   await press('Send');
 }
 
-it('shows the manual reminder on Unlinked Home, with the focus on Set up', async () => {
+it('shows the manual reminder on Unlinked Home', async () => {
   await renderTvApp(createUnlinkedState());
 
   expect(
     screen.getByText('Please sign out of your apps before you leave'),
   ).toBeOnTheScreen();
+});
+
+it('starts Unlinked Home with the focus on Set up', async () => {
+  await renderTvApp(createUnlinkedState());
+
   expect(listPreferredFocusLabels()).toEqual(['Set up']);
 });
 
@@ -105,6 +110,13 @@ describe('setup by e-mail', () => {
     await requestMail(' host@example.com ');
 
     expect(requestSetupMail.mock.calls).toEqual([['host@example.com']]);
+  });
+
+  it('confirms that the mail was sent', async () => {
+    await openSetup();
+
+    await requestMail('host@example.com');
+
     expect(queryHeading('Check your inbox')).toBeOnTheScreen();
   });
 
@@ -160,7 +172,7 @@ it('returns to Unlinked Home on Back', async () => {
   expect(listPreferredFocusLabels()).toEqual(['Set up']);
 });
 
-it('gives way to Guest Home when the TV is linked', async () => {
+it('is replaced by Guest Home when the TV is linked', async () => {
   const {setState} = await openSetup();
 
   await setState(createGuestHomeState());

@@ -26,7 +26,7 @@ describe('linking (rule 15)', () => {
     expect(tv.signIns).toEqual([NETFLIX]);
   });
 
-  it('clears an assigned stay that ended before the TV heard of the link', async () => {
+  it('clears an assigned stay that ended before the TV received the link', async () => {
     const tv = await startUnlinkedTv({signedInPackageNames: [NETFLIX]});
     await tv.setOnline(false);
     await tv.updateSchedule(createLinkedSchedule([ana, mateo]));
@@ -140,14 +140,20 @@ describe('guest mode (rule 15)', () => {
     });
   });
 
-  it('previews, then makes, an immediate clear during a later stay', async () => {
+  it('previews an immediate clear during a later stay', async () => {
+    const tv = await startTvWithoutGuestMode();
+
+    await tv.wakeAtHour(7);
+
+    expect(tv.runtime.previewGuestMode()).toEqual({when: 'now'});
+  });
+
+  it('clears at once when it is enabled during a later stay', async () => {
     const tv = await startTvWithoutGuestMode();
     await tv.wakeAtHour(7);
 
-    const preview = tv.runtime.previewGuestMode();
     await tv.run(runtime => runtime.setGuestMode(true));
 
-    expect(preview).toEqual({when: 'now'});
     expect(tv.signIns).toEqual([]);
   });
 

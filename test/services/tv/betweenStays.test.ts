@@ -48,15 +48,24 @@ describe('"I\'m still staying" (rule 19)', () => {
     expect(getChoices(tv)).toEqual(['justWatching']);
   });
 
-  it('resumes the stay offline, and clears again at the departure', async () => {
+  it('resumes the stay offline', async () => {
     const tv = await checkOutOffline();
 
     await tv.run(runtime => runtime.startWatching('stillStaying'));
-    const resumedStay = tv.view.stay;
+
+    expect(tv.view.stay).toMatchObject({
+      id: ana.id,
+      checkoutAtMs: getTimeMs(2),
+    });
+  });
+
+  it('clears again at the departure', async () => {
+    const tv = await checkOutOffline();
+    await tv.run(runtime => runtime.startWatching('stillStaying'));
     tv.device.signIn(HULU);
+
     await tv.advanceToHour(2);
 
-    expect(resumedStay).toMatchObject({id: ana.id, checkoutAtMs: getTimeMs(2)});
     expect(tv.signIns).toEqual([]);
   });
 

@@ -49,6 +49,13 @@ describe('a scheduled checkout (rule 11)', () => {
       'checkoutProgress',
       'roomReady',
     ]);
+  });
+
+  it('keeps the result for Room Ready', async () => {
+    const tv = await startLinkedTv([createStay('Ana', -5, 2)]);
+
+    await tv.advanceToHour(2);
+
     expect(tv.view.lastResult).toEqual({
       result: 'ready',
       finishedAtMs: getTimeMs(2),

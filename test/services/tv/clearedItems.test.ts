@@ -31,16 +31,16 @@ describe('what a pass clears (rule 14)', () => {
       true,
     ],
     [
-      'spares another preinstalled app',
+      'skips another preinstalled app',
       createFakeApp('com.vendor.gallery', 'Gallery', true),
       false,
     ],
     [
-      'spares the store',
+      'skips the store',
       createFakeApp('com.android.vending', 'Play Store'),
       false,
     ],
-    ['spares Afterstay', createFakeApp('app.afterstay.tv', 'Afterstay'), false],
+    ['skips Afterstay', createFakeApp('app.afterstay.tv', 'Afterstay'), false],
   ])('%s', async (_, app, isCleared) => {
     const tv = await startCheckout({
       packages: [...FAKE_APPS, app],
@@ -102,7 +102,7 @@ describe('what a pass clears (rule 14)', () => {
     expect(tv.accounts).toEqual([SETUP_ACCOUNT]);
   });
 
-  it("does not take a guest's account for the setup account of a TV that had none", async () => {
+  it("does not treat a guest's account as the setup account of a TV that had none", async () => {
     const tv = await startCheckout({accounts: []});
 
     expect(tv.accounts).toEqual([]);

@@ -32,10 +32,15 @@ describe('after a failure (rule 16)', () => {
       hasAccounts: false,
     });
     expect(tv.view.lastResult?.result).toBe('partial');
+  });
+
+  it('reports the error state in the heartbeat', async () => {
+    const tv = await failCheckout();
+
     expect(tv.lastHeartbeat?.state).toBe('error');
   });
 
-  it('retries only the failed app before the next stay, and amends the run', async () => {
+  it('amends the run with a retry of only the failed app before the next stay', async () => {
     const tv = await failCheckout();
     tv.device.store.setState({failingNames: []});
 
@@ -46,6 +51,14 @@ describe('after a failure (rule 16)', () => {
       apps: [{packageName: NETFLIX, status: 'done'}],
       accounts: null,
     });
+  });
+
+  it('starts the next stay without a notice after a successful retry', async () => {
+    const tv = await failCheckout();
+    tv.device.store.setState({failingNames: []});
+
+    await tv.advanceToHour(6);
+
     expect(tv.view).toMatchObject({screen: 'guestHome', unclearedItems: null});
   });
 
@@ -74,7 +87,7 @@ describe('after a failure (rule 16)', () => {
     });
   });
 
-  it("leaves the next guest's apps and accounts alone in a retry", async () => {
+  it("keeps the next guest's apps and accounts in a retry", async () => {
     const tv = await failCheckout([NETFLIX, GUEST_ACCOUNT.name]);
     const mateosAccount = {type: 'com.google', name: 'mateo@example.com'};
     await tv.advanceToHour(7);
@@ -111,10 +124,15 @@ describe('after a failure (rule 16)', () => {
 });
 
 describe('a TV without rights', () => {
-  it('shows the reminder and tells the server what is missing', async () => {
+  it('shows the reminder', async () => {
     const tv = await startLinkedTv([ana], {rights: NO_RIGHTS});
 
     expect(tv.view.reminderReason).toBe('missingRights');
+  });
+
+  it('tells the server what is missing', async () => {
+    const tv = await startLinkedTv([ana], {rights: NO_RIGHTS});
+
     expect(tv.lastHeartbeat?.missingRights).toEqual([
       'clearApps',
       'removeAccounts',
@@ -159,6 +177,16 @@ describe('a TV without rights', () => {
     await advanceTime(MINUTE_MS);
 
     expect(tv.view.reminderReason).toBeNull();
+  });
+
+  it('applies the guest policies within a minute of getting its rights', async () => {
+    const tv = await startLinkedTv([ana], {rights: NO_RIGHTS});
+
+    tv.device.store.setState({
+      rights: {canClearApps: true, canRemoveAccounts: true},
+    });
+    await advanceTime(MINUTE_MS);
+
     expect(tv.device.store.getState().hasGuestPolicies).toBe(true);
   });
 

@@ -128,13 +128,17 @@ describe('the photo', () => {
 });
 
 describe('the app grid', () => {
-  it('omits a hidden app, which is still cleared', async () => {
+  it('omits a hidden app', async () => {
     const tv = await startTvWithProperty({hiddenPackageNames: [NETFLIX]});
-    const gridNames = tv.view.apps.map(app => app.packageName);
+
+    expect(tv.view.apps.map(app => app.packageName)).not.toContain(NETFLIX);
+  });
+
+  it('does not exempt a hidden app from the pass', async () => {
+    const tv = await startTvWithProperty({hiddenPackageNames: [NETFLIX]});
 
     await tv.advanceToHour(2);
 
-    expect(gridNames).not.toContain(NETFLIX);
     expect(tv.signIns).toEqual([]);
   });
 

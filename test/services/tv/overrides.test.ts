@@ -174,7 +174,7 @@ describe('a checkout time that the guest sets (rule 7)', () => {
     expect(tv.view.stay?.checkoutAtMs).toBe(getTimeMs(39));
   });
 
-  it("gives way to another TV's later time while their order is unknown", async () => {
+  it("is overridden by another TV's later time while their order is unknown", async () => {
     const ana = createStay('Ana', -5, 15);
     const tv = await startOfflineTvWithCheckoutAt(3, ana);
 
@@ -196,7 +196,7 @@ describe('a checkout time that the guest sets (rule 7)', () => {
     expect(tv.signIns).toEqual([]);
   });
 
-  it("gives way to the server's schedule once it is acknowledged", async () => {
+  it("is replaced by the server's schedule once it is acknowledged", async () => {
     const ana = createStay('Ana', -5, 15);
     const tv = await startOfflineTvWithCheckoutAt(3, ana);
     await tv.updateSchedule({

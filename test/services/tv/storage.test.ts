@@ -35,21 +35,32 @@ describe("the TV's storage", () => {
     }
   });
 
-  it.each([
+  describe.each([
     ['truncated', '{"version":1,"sche'],
     ['of another version', '{"version":2}'],
-  ])('shows the manual reminder while it is %s', async (_, text) => {
-    const tv = await startLinkedTv([ana]);
-    await tv.setOnline(false);
-    tv.cutPower();
-    tv.storage.items.set(TV_STATE_KEY, text);
+  ])('when it is %s', (_, text) => {
+    async function bootWithInvalidState() {
+      const tv = await startLinkedTv([ana]);
+      await tv.setOnline(false);
+      tv.cutPower();
+      tv.storage.items.set(TV_STATE_KEY, text);
+      await tv.powerOn();
+      return tv;
+    }
 
-    await tv.powerOn();
+    it('causes the manual reminder', async () => {
+      const tv = await bootWithInvalidState();
 
-    expect(tv.view.reminderReason).toBe('unlinked');
-    expect(tv.crashReporter.reports).toMatchObject([
-      {operation: 'storage.read'},
-    ]);
+      expect(tv.view.reminderReason).toBe('unlinked');
+    });
+
+    it('causes an error report', async () => {
+      const tv = await bootWithInvalidState();
+
+      expect(tv.crashReporter.reports).toMatchObject([
+        {operation: 'storage.read'},
+      ]);
+    });
   });
 
   it('clears sign-ins of unknown origin after losing the record', async () => {
