@@ -27,8 +27,4 @@ export class StoredValue<Value> {
   writeValue(value: Value): Promise<void> {
     return this.storage.setItem(this.key, JSON.stringify(value));
   }
-
-  removeValue(): Promise<void> {
-    return this.storage.removeItem(this.key);
-  }
 }

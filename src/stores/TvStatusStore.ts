@@ -1,14 +1,9 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import type {ClearError, ClearStatus} from '../api/generated';
 import type {LaunchableApp} from '../native/tv/AppLauncher';
 import type {DeviceRights} from '../native/tv/DeviceCleaner';
-import type {AdminView, ClearPassView} from './TvViewState';
+import type {AdminView, ClearItemView, ClearPassView} from './TvViewState';
 
-export interface ItemProgress {
-  status: ClearStatus;
-  error: ClearError | null;
-  isRetrying: boolean;
-}
+export type ItemProgress = ClearItemView;
 
 export interface AppProgress extends ItemProgress {
   packageName: string;

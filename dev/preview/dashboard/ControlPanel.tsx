@@ -5,6 +5,7 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from '../../../src/utils/timeUnits';
+import type {DevState} from '../../DevServerClient';
 import {publishClockOffset} from '../browser/clockChannel';
 import {DEMO_ADMIN_PIN, isTvLinked} from './demoSetup';
 import {devServer, TV_LABELS} from './devices';
@@ -18,7 +19,7 @@ const CLOCK_STEPS_MS = {
   '+1 day': DAY_MS,
 };
 
-const getServerState = () => devServer.getState();
+const getServerState = (): Promise<DevState> => devServer.getState();
 
 async function setClock(nowMs: number): Promise<void> {
   await devServer.setClock(nowMs);

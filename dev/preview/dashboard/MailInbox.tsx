@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import type {DevMail} from '../../DevServerClient';
 import {toAppUrl} from '../../toAppUrl';
 import {devServer, findPhoneControls} from './devices';
 import {usePolledValue} from './usePolledValue';
@@ -6,7 +7,7 @@ import {usePolledValue} from './usePolledValue';
 const MAIL_INTERVAL_MS = 1_000;
 const SHOWN_MAIL_COUNT = 4;
 
-const listMail = () => devServer.listMail();
+const listMail = (): Promise<DevMail[]> => devServer.listMail();
 
 export function MailInbox(): ReactElement {
   const messages = usePolledValue(listMail, MAIL_INTERVAL_MS) ?? [];

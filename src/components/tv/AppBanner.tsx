@@ -12,7 +12,7 @@ interface AppBannerProps {
   app: LaunchableApp;
   widthDp: number;
   radius: number;
-  /** Whether the fallback has room for the app's label. */
+  /** Whether the fallback shows the app's label. */
   hasLabel?: boolean;
 }
 

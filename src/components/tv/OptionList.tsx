@@ -15,8 +15,8 @@ import {
 
 const ROW_GAP_DP = 8;
 const LEADING_ROW_COUNT = 3;
-/** Room for the focused row's scale, which a ScrollView would clip. */
-const BLEED_DP = 8;
+/** Padding for the focused row's scale, which a ScrollView would clip. */
+const FOCUS_PADDING_DP = 8;
 
 interface OptionListProps {
   options: (Omit<OptionRowProps, 'description' | 'onFocus'> & {
@@ -76,6 +76,6 @@ export function OptionList({
 }
 
 const styles = StyleSheet.create({
-  list: {margin: -BLEED_DP},
-  content: {gap: ROW_GAP_DP, padding: BLEED_DP},
+  list: {margin: -FOCUS_PADDING_DP},
+  content: {gap: ROW_GAP_DP, padding: FOCUS_PADDING_DP},
 });

@@ -192,7 +192,7 @@ export class Reconciler {
     await stateStore.updateState(
       recordPass(stateStore.getState(), action, result, nowMs, createUuid),
     );
-    await this.systemAccounts.forgetRemovedAccounts().catch(error => {
+    await this.systemAccounts.pruneBaseline().catch(error => {
       crashReporter.reportError(error, 'accounts.baseline');
     });
   }

@@ -163,7 +163,7 @@ export class TvServices {
   }
 
   private async handleRefusal(): Promise<void> {
-    this.statusReporter.forgetReports();
+    this.statusReporter.resetReports();
     await this.scheduleSync.handleRefusal();
     this.startReconciliation();
   }

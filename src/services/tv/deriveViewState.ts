@@ -134,7 +134,7 @@ function shortenName(name: string): string {
   return Array.from(name.trim()).slice(0, MAX_NAME_LENGTH).join('').trim();
 }
 
-/** Rule 16. Without rights every app fails, and an empty grid would help no one. */
+/** Rule 16. Without rights every app fails, and excluding them would empty the grid. */
 function listGridApps(
   {schedule, record}: StoredTvState,
   {apps}: TvStatus,

@@ -115,7 +115,7 @@ describe('guest mode (rule 15)', () => {
     const tv = await startLinkedTv([ana]);
     tv.server.setFault({type: 'unreachable'}, TV_ROUTES.setGuestMode);
 
-    await tv.run(runtime => runtime.setGuestMode(false));
+    await tv.runCommand(runtime => runtime.setGuestMode(false));
     await tv.updateSchedule({});
 
     expect(tv.view.screen).toBe('guestModeOff');
@@ -124,7 +124,7 @@ describe('guest mode (rule 15)', () => {
   it('tells the server which stay it has assigned', async () => {
     const tv = await startTvWithoutGuestMode();
 
-    await tv.run(runtime => runtime.setGuestMode(true));
+    await tv.runCommand(runtime => runtime.setGuestMode(true));
 
     expect(tv.server.getRequests(TV_ROUTES.setGuestMode)).toMatchObject([
       {body: {guestMode: true, stayId: ana.id}},
@@ -152,19 +152,19 @@ describe('guest mode (rule 15)', () => {
     const tv = await startTvWithoutGuestMode();
     await tv.wakeAtHour(7);
 
-    await tv.run(runtime => runtime.setGuestMode(true));
+    await tv.runCommand(runtime => runtime.setGuestMode(true));
 
     expect(tv.signIns).toEqual([]);
   });
 
   it('clears an early check-in when the TV was used without guest mode meanwhile', async () => {
     const tv = await startLinkedTv([mateo]);
-    await tv.run(runtime => runtime.startWatching('checkingIn'));
+    await tv.runCommand(runtime => runtime.startWatching('checkingIn'));
     await tv.updateSchedule({guestMode: false});
-    await tv.run(runtime => runtime.launchApp(NETFLIX));
+    await tv.runCommand(runtime => runtime.launchApp(NETFLIX));
     tv.device.signIn(NETFLIX);
 
-    await tv.run(runtime => runtime.setGuestMode(true));
+    await tv.runCommand(runtime => runtime.setGuestMode(true));
 
     expect(tv.signIns).toEqual([]);
   });

@@ -34,7 +34,7 @@ describe('"I\'m still staying" (rule 19)', () => {
   async function checkOutOffline() {
     const tv = await startLinkedTv([ana]);
     await tv.setOnline(false);
-    await tv.run(runtime => runtime.checkOutNow());
+    await tv.runCommand(runtime => runtime.checkOutNow());
     return tv;
   }
 
@@ -51,7 +51,7 @@ describe('"I\'m still staying" (rule 19)', () => {
   it('resumes the stay offline', async () => {
     const tv = await checkOutOffline();
 
-    await tv.run(runtime => runtime.startWatching('stillStaying'));
+    await tv.runCommand(runtime => runtime.startWatching('stillStaying'));
 
     expect(tv.view.stay).toMatchObject({
       id: ana.id,
@@ -61,7 +61,7 @@ describe('"I\'m still staying" (rule 19)', () => {
 
   it('clears again at the departure', async () => {
     const tv = await checkOutOffline();
-    await tv.run(runtime => runtime.startWatching('stillStaying'));
+    await tv.runCommand(runtime => runtime.startWatching('stillStaying'));
     tv.device.signIn(HULU);
 
     await tv.advanceToHour(2);
@@ -71,7 +71,7 @@ describe('"I\'m still staying" (rule 19)', () => {
 
   it('is offered after an overlapping stay was cancelled', async () => {
     const tv = await startLinkedTv([ana]);
-    await tv.run(runtime => runtime.checkOutNow());
+    await tv.runCommand(runtime => runtime.checkOutNow());
     const signedOutAna = {...ana, checkoutAt: getInstant(0)};
     const iris = createStay('Iris', 0, 30);
     await tv.updateSchedule({stays: [signedOutAna, iris]});
@@ -84,7 +84,7 @@ describe('"I\'m still staying" (rule 19)', () => {
 
   it('replaces the unsent checkout, which would sign out the other TVs later', async () => {
     const tv = await checkOutOffline();
-    await tv.run(runtime => runtime.startWatching('stillStaying'));
+    await tv.runCommand(runtime => runtime.startWatching('stillStaying'));
 
     await tv.setOnline(true);
 
@@ -119,7 +119,7 @@ describe('"I\'m checking in" (rule 19)', () => {
   it('does nothing when it is not offered', async () => {
     const tv = await startReadyTv(2.5);
 
-    await tv.run(runtime => runtime.startWatching('checkingIn'));
+    await tv.runCommand(runtime => runtime.startWatching('checkingIn'));
 
     expect(tv.view.screen).toBe('roomReady');
   });
@@ -127,7 +127,7 @@ describe('"I\'m checking in" (rule 19)', () => {
   it('hides the name until the arrival', async () => {
     const tv = await startReadyTv(5);
 
-    await tv.run(runtime => runtime.startWatching('checkingIn'));
+    await tv.runCommand(runtime => runtime.startWatching('checkingIn'));
     const stayBeforeArrival = tv.view.stay;
     await tv.advanceToHour(12);
 
@@ -140,7 +140,7 @@ describe('"I\'m checking in" (rule 19)', () => {
 
   it('keeps the sign-ins past the arrival', async () => {
     const tv = await startReadyTv(5);
-    await tv.run(runtime => runtime.startWatching('checkingIn'));
+    await tv.runCommand(runtime => runtime.startWatching('checkingIn'));
     tv.device.signIn(HULU);
 
     await tv.advanceToHour(13);
@@ -150,10 +150,10 @@ describe('"I\'m checking in" (rule 19)', () => {
 
   it('applies a checkout time before the arrival on this TV alone', async () => {
     const tv = await startReadyTv(5);
-    await tv.run(runtime => runtime.startWatching('checkingIn'));
+    await tv.runCommand(runtime => runtime.startWatching('checkingIn'));
     tv.device.signIn(HULU);
 
-    await tv.run(runtime => runtime.scheduleCheckout(getTimeMs(7)));
+    await tv.runCommand(runtime => runtime.scheduleCheckout(getTimeMs(7)));
     await tv.advanceToHour(7);
 
     expect(tv.signIns).toEqual([]);
@@ -162,10 +162,10 @@ describe('"I\'m checking in" (rule 19)', () => {
 
   it('does not end the booking by a checkout before the arrival', async () => {
     const tv = await startReadyTv(5);
-    await tv.run(runtime => runtime.startWatching('checkingIn'));
+    await tv.runCommand(runtime => runtime.startWatching('checkingIn'));
     tv.device.signIn(HULU);
 
-    await tv.run(runtime => runtime.checkOutNow());
+    await tv.runCommand(runtime => runtime.checkOutNow());
 
     expect(tv.signIns).toEqual([]);
     expect(tv.server.getRequests(TV_ROUTES.createOverride)).toEqual([]);
@@ -175,7 +175,7 @@ describe('"I\'m checking in" (rule 19)', () => {
 describe('"Just watching" (rule 19)', () => {
   async function startWatchingAtHour(hourOffset: number) {
     const tv = await startReadyTv(hourOffset);
-    await tv.run(runtime => runtime.startWatching('justWatching'));
+    await tv.runCommand(runtime => runtime.startWatching('justWatching'));
     tv.device.signIn(HULU);
     return tv;
   }
@@ -205,7 +205,7 @@ describe('"Just watching" (rule 19)', () => {
   it('checks out on this TV alone', async () => {
     const tv = await startWatchingAtHour(3);
 
-    await tv.run(runtime => runtime.checkOutNow());
+    await tv.runCommand(runtime => runtime.checkOutNow());
 
     expect(tv.results[1]).toMatchObject({
       stayId: null,
@@ -253,7 +253,7 @@ describe('use outside a stay (rule 20)', () => {
   it('clears before an unbooked stay too', async () => {
     const tv = await startLinkedTv([]);
 
-    await tv.run(runtime => runtime.startWatching('justWatching'));
+    await tv.runCommand(runtime => runtime.startWatching('justWatching'));
 
     expect(tv.signIns).toEqual([]);
     expect(tv.view.stay?.isBooked).toBe(false);

@@ -65,7 +65,7 @@ describe('a scheduled checkout (rule 11)', () => {
 
   it('comes to the front over a running app', async () => {
     const tv = await startLinkedTv([createStay('Ana', -5, 2)]);
-    await tv.run(runtime => runtime.launchApp(NETFLIX));
+    await tv.runCommand(runtime => runtime.launchApp(NETFLIX));
 
     await tv.advanceToHour(2);
 
@@ -211,7 +211,7 @@ describe('a checkout that moves into the future after its run (rule 9)', () => {
     const [ana, mateo] = [createStay('Ana', -5, 2), createStay('Mateo', 6, 30)];
     const tv = await startLinkedTv([ana, mateo]);
     await tv.advanceToHour(4);
-    await tv.run(runtime => runtime.startWatching('checkingIn'));
+    await tv.runCommand(runtime => runtime.startWatching('checkingIn'));
     tv.device.signIn(HULU);
 
     await tv.updateSchedule({stays: [moveDeparture(ana, 5), mateo]});
@@ -259,7 +259,7 @@ describe('the notice before a checkout', () => {
     await tv.updateSchedule({
       property: createProperty({timeZone: 'Europe/Berlin'}),
     });
-    await tv.run(runtime => runtime.setGuestLanguage('de'));
+    await tv.runCommand(runtime => runtime.setGuestLanguage('de'));
 
     await tv.advanceToHour(1.75);
 

@@ -108,7 +108,7 @@ describe('the clock (rule 10)', () => {
     await bootOfflineAtHour(tv, 1, -100 * DAY_MS);
     await advanceTime(MINUTE_MS);
 
-    await tv.run(runtime => runtime.checkOutNow());
+    await tv.runCommand(runtime => runtime.checkOutNow());
 
     expect(tv.signIns).toEqual([]);
   });
@@ -130,7 +130,7 @@ describe('a system clock that is ahead at boot (rule 10)', () => {
 
   it('answers no run of a future stay while the server is reachable', async () => {
     const tv = await startLinkedTv([mateo, iris]);
-    await tv.run(runtime => runtime.startWatching('justWatching'));
+    await tv.runCommand(runtime => runtime.startWatching('justWatching'));
     await tv.advanceToHour(4);
     const resultCount = tv.results.length;
     tv.server.setFault({type: 'delay', delayMs: SECOND_MS});
@@ -172,7 +172,7 @@ describe('a system clock that is ahead at boot (rule 10)', () => {
     const tv = await startLinkedTv([mateo]);
     await bootOfflineAtHour(tv, 1, 36 * HOUR_MS);
     await advanceTime(MINUTE_MS);
-    await tv.run(runtime => runtime.startWatching('justWatching'));
+    await tv.runCommand(runtime => runtime.startWatching('justWatching'));
     tv.device.signIn(HULU);
     await tv.setOnline(true);
     return tv;
@@ -263,7 +263,7 @@ describe('an overdue run (rule 12)', () => {
     const tv = await startLinkedTv([createStay('Ana', -5, 2)]);
     jest.setSystemTime(getTimeMs(7));
 
-    await tv.run(runtime => runtime.launchApp(NETFLIX));
+    await tv.runCommand(runtime => runtime.launchApp(NETFLIX));
 
     expect(tv.foregroundApp).toBeNull();
     expect(tv.signIns).toEqual([]);

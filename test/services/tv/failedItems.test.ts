@@ -193,7 +193,7 @@ describe('a TV without rights', () => {
   it('is what remains after the host releases ownership', async () => {
     const tv = await startLinkedTv([ana]);
 
-    await tv.run(runtime => runtime.releaseOwnership());
+    await tv.runCommand(runtime => runtime.releaseOwnership());
 
     expect(tv.view.reminderReason).toBe('missingRights');
     expect(tv.signIns).toEqual([NETFLIX]);

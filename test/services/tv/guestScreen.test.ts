@@ -68,7 +68,7 @@ describe('Wi-Fi and the note', () => {
     const tv = await startTvWithProperty({wifi: WIFI, hostNote: 'Enjoy'});
     await tv.advanceToHour(3);
 
-    await tv.run(runtime => runtime.startWatching('justWatching'));
+    await tv.runCommand(runtime => runtime.startWatching('justWatching'));
 
     expect(tv.view.stay).toMatchObject({wifi: null, hostNote: null});
   });
@@ -78,7 +78,7 @@ describe('the language', () => {
   it("is the guest's choice, after a restart too", async () => {
     const tv = await startTvWithProperty({language: 'fr'});
 
-    await tv.run(runtime => runtime.setGuestLanguage('de'));
+    await tv.runCommand(runtime => runtime.setGuestLanguage('de'));
     await tv.restart();
 
     expect(tv.view.language).toBe('de');
@@ -86,7 +86,7 @@ describe('the language', () => {
 
   it("returns to the property's at checkout", async () => {
     const tv = await startTvWithProperty({language: 'fr'});
-    await tv.run(runtime => runtime.setGuestLanguage('de'));
+    await tv.runCommand(runtime => runtime.setGuestLanguage('de'));
 
     await tv.advanceToHour(2);
 

@@ -24,7 +24,7 @@ describe('"Check out now" (rule 7)', () => {
     const tv = await startLinkedTv([createStay('Ana', -5, 15)]);
     await tv.setOnline(false);
 
-    await tv.run(runtime => runtime.checkOutNow());
+    await tv.runCommand(runtime => runtime.checkOutNow());
 
     expect(tv.signIns).toEqual([]);
     expect(tv.view.screen).toBe('roomReady');
@@ -34,7 +34,7 @@ describe('"Check out now" (rule 7)', () => {
     const ana = createStay('Ana', -5, 15);
     const tv = await startLinkedTv([ana]);
     await tv.setOnline(false);
-    await tv.run(runtime => runtime.checkOutNow());
+    await tv.runCommand(runtime => runtime.checkOutNow());
 
     await tv.setOnline(true);
 
@@ -50,7 +50,7 @@ describe('"Check out now" (rule 7)', () => {
   it('sends one override for a double press', async () => {
     const tv = await startLinkedTv([createStay('Ana', -5, 15)]);
 
-    await tv.run(runtime =>
+    await tv.runCommand(runtime =>
       Promise.all([runtime.checkOutNow(), runtime.checkOutNow()]),
     );
 
@@ -66,7 +66,7 @@ describe('"Check out now" (rule 7)', () => {
       return new Promise(resolve => pendingReplies.push(() => resolve(reply)));
     });
     await tv.updateSchedule({});
-    await tv.run(runtime => runtime.checkOutNow());
+    await tv.runCommand(runtime => runtime.checkOutNow());
 
     pendingReplies[0]();
     await advanceTime();
@@ -79,8 +79,8 @@ describe('"Check out now" (rule 7)', () => {
     const ana = createStay('Ana', -5, 15);
     const tv = await startLinkedTv([ana]);
     tv.server.setFault({type: 'unreachable'}, TV_ROUTES.createOverride);
-    await tv.run(runtime => runtime.checkOutNow());
-    await tv.run(runtime => runtime.startWatching('stillStaying'));
+    await tv.runCommand(runtime => runtime.checkOutNow());
+    await tv.runCommand(runtime => runtime.startWatching('stillStaying'));
     await tv.advanceToHour(1);
 
     await tv.updateSchedule({
@@ -111,7 +111,9 @@ describe('a checkout time that the guest sets (rule 7)', () => {
   ) {
     const tv = await startLinkedTv([stay]);
     tv.server.setFault({type: 'unreachable'}, TV_ROUTES.createOverride);
-    await tv.run(runtime => runtime.scheduleCheckout(getTimeMs(hourOffset)));
+    await tv.runCommand(runtime =>
+      runtime.scheduleCheckout(getTimeMs(hourOffset)),
+    );
     return tv;
   }
 
@@ -127,7 +129,7 @@ describe('a checkout time that the guest sets (rule 7)', () => {
   it('moves later when the guest sets another', async () => {
     const tv = await startOfflineTvWithCheckoutAt(3);
 
-    await tv.run(runtime => runtime.scheduleCheckout(getTimeMs(9)));
+    await tv.runCommand(runtime => runtime.scheduleCheckout(getTimeMs(9)));
     await tv.advanceToHour(8);
 
     expect(tv.view.stay?.checkoutAtMs).toBe(getTimeMs(9));
@@ -136,7 +138,7 @@ describe('a checkout time that the guest sets (rule 7)', () => {
 
   it('is not sent once the guest has replaced it', async () => {
     const tv = await startOfflineTvWithCheckoutAt(3);
-    await tv.run(runtime => runtime.scheduleCheckout(getTimeMs(9)));
+    await tv.runCommand(runtime => runtime.scheduleCheckout(getTimeMs(9)));
 
     tv.server.setFault(null, TV_ROUTES.createOverride);
     await tv.setOnline(true);

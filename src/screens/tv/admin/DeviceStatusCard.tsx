@@ -76,7 +76,7 @@ export function DeviceStatusCard(): ReactElement {
 interface StatusRowProps {
   name: string;
   value: string;
-  /** Undefined for a value that is neither good nor bad. */
+  /** Undefined for a value without a status. */
   isOk?: boolean;
 }
 

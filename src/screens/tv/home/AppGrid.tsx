@@ -24,8 +24,8 @@ const LEADING_COLUMN_COUNT = 2;
 const TILE_WIDTH_DP = 160;
 const TILE_GAP_DP = 16;
 const GRID_HEIGHT_DP = (2 * TILE_WIDTH_DP) / BANNER_ASPECT_RATIO + TILE_GAP_DP;
-/** Room for the focus ring, which a ScrollView would clip. */
-const BLEED_DP = 12;
+/** Padding for the focus ring, which a ScrollView would clip. */
+const FOCUS_PADDING_DP = 12;
 
 /** Two rows that scroll sideways, so that Check out is two presses away with any number of apps. */
 export const AppGrid = memo(function AppGridView({
@@ -118,18 +118,18 @@ function splitIntoRows(apps: LaunchableApp[]): LaunchableApp[][] {
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     grid: {
-      height: GRID_HEIGHT_DP + 2 * BLEED_DP,
+      height: GRID_HEIGHT_DP + 2 * FOCUS_PADDING_DP,
       marginHorizontal: -SCREEN_MARGIN_X_DP,
     },
     rows: {
       gap: TILE_GAP_DP,
       paddingHorizontal: SCREEN_MARGIN_X_DP,
-      paddingVertical: BLEED_DP,
+      paddingVertical: FOCUS_PADDING_DP,
     },
     row: {flexDirection: 'row', gap: TILE_GAP_DP},
     emptyCard: {
       height: GRID_HEIGHT_DP,
-      marginVertical: BLEED_DP,
+      marginVertical: FOCUS_PADDING_DP,
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.sm,

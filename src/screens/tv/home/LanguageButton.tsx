@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SidePanel} from '../../../components/tv/SidePanel';
 import {OptionRow} from '../../../components/tv/OptionRow';
+import {SidePanel} from '../../../components/tv/SidePanel';
 import {TvButton} from '../../../components/tv/TvButton';
 import {TvModal} from '../../../components/tv/TvModal';
 import {useTvRuntime, useTvState} from '../../../hooks/tv/TvContext';

@@ -60,7 +60,7 @@ export class ClearPass {
     }));
     this.setProgress({apps});
 
-    const limit = pLimit(CONCURRENT_CLEAR_COUNT);
+    const limitConcurrency = pLimit(CONCURRENT_CLEAR_COUNT);
     const clearApp = async ({packageName}: AppProgress): Promise<void> => {
       // An app that was uninstalled since its failure has lost its data.
       const isInstalled = packages.some(app => app.packageName === packageName);
@@ -69,7 +69,7 @@ export class ClearPass {
         item => this.setAppProgress(packageName, item),
       );
     };
-    await Promise.all(apps.map(app => limit(clearApp, app)));
+    await Promise.all(apps.map(app => limitConcurrency(clearApp, app)));
 
     if (this.progress.accounts !== null) {
       await this.runWithRetry(
@@ -166,7 +166,7 @@ export class ClearPass {
   }
 }
 
-/** A label that the server accepts, so that one odd app cannot get a whole upload refused. */
+/** A label that the server accepts, so that one invalid label cannot get a whole upload refused. */
 export function shortenLabel(app: {
   packageName: string;
   label: string;

@@ -89,7 +89,7 @@ export class SystemAccounts {
   }
 
   /** Called after a pass, so that the address of a removed account does not stay in storage. */
-  async forgetRemovedAccounts(): Promise<void> {
+  async pruneBaseline(): Promise<void> {
     const baseline = await this.loadBaseline();
     if (baseline.some(entry => !entry.isKept)) {
       const present = await this.listSystemAccounts();

@@ -29,7 +29,6 @@ export function getTimeline(
       stay,
       record.localOverrides,
       schedule?.serverTimeMs ?? 0,
-
       nowMs,
     );
   const stays = removeOverlaps((schedule?.stays ?? []).map(applyOverrides));

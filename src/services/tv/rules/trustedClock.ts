@@ -4,7 +4,7 @@ import type {ClockAnchor} from '../../../stores/StoredTvState';
 export interface ClockReading {
   /** The best estimate of the time. Without a trusted clock it is a lower bound. */
   nowMs: number;
-  /** The time that deadlines are compared with. Without a trusted clock it stands still. */
+  /** The time that deadlines are compared with. Without a trusted clock it does not advance. */
   scheduleTimeMs: number;
   isTrusted: boolean;
 }

@@ -71,14 +71,14 @@ export class ScheduleSync {
 
   /** Rule 12's one attempt. It includes the seconds that Wi-Fi needs after standby. */
   async attemptSync(): Promise<void> {
-    const attempt = async (): Promise<void> => {
+    const syncWithReconnection = async (): Promise<void> => {
       await this.syncSchedule();
       if (!this.isCurrent && !this.isNetworkConnected) {
         await new Promise<void>(resolve => (this.onNetworkConnected = resolve));
         await this.syncSchedule();
       }
     };
-    await pTimeout(attempt(), {
+    await pTimeout(syncWithReconnection(), {
       milliseconds: REQUEST_TIMEOUT_MS,
       message: false,
     });

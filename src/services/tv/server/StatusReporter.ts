@@ -53,8 +53,8 @@ export class StatusReporter {
     void this.reportApps();
   }
 
-  /** A new registration knows nothing of this TV. */
-  forgetReports(): void {
+  /** The server has no reports for a new registration. */
+  resetReports(): void {
     this.hasHeartbeatFailed = true;
     this.reportedApps = null;
   }

@@ -71,7 +71,7 @@ export class ModelServer {
   readonly createId = () =>
     `00000000-0000-4000-8000-${String(++this.idCount).padStart(12, '0')}`;
 
-  /** Holds schedules back until the TV has done all that it does without one. */
+  /** Delays schedule replies until the microtask queue is empty. */
   delaySchedules() {
     this.pendingDelay = waitForMicrotasks();
   }

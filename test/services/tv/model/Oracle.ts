@@ -28,13 +28,13 @@ interface SignIn {
   session: Session | null;
   /** The stays that rule 15 lets start with this sign-in. */
   adoptingStayIds: string[];
-  /** Its owner has checked out here, or a stranger has used the TV during its stay. */
+  /** Its owner has checked out here, or another person has used the TV during its stay. */
   isReleased: boolean;
   hadClearAttempt: boolean;
 }
 
 /**
- * Knows who owns each sign-in, and judges the TV by what it shows and clears. It
+ * Tracks the owner of each sign-in, and checks what the TV shows and clears. It
  * shares no code with the TV. `violations` lists each broken invariant.
  */
 export class Oracle {
@@ -121,10 +121,10 @@ export class Oracle {
     const isRetry =
       isDisclosed(name, signIn, view) && (hadClearAttempt || !isAccount);
     signIn.hadClearAttempt = true;
-    // A TV that can reach the server has no excuse for an old schedule (rule 12).
-    const knowledge =
+    // A TV that can reach the server is checked against the current schedule (rule 12).
+    const possibleSnapshots =
       this.server.network === 'offline' ? this.snapshots : [this.server];
-    const isDue = knowledge.some(({bookings}) => {
+    const isDue = possibleSnapshots.some(({bookings}) => {
       const periods = this.listKnownPeriods(bookings);
       return (
         hasCheckedOut(session, periods) ||
@@ -141,7 +141,7 @@ export class Oracle {
   }
 
   /** For a TV with nothing left to do: it shows the right stay, and has missed no checkout. */
-  checkSettledView(view: TvViewState) {
+  checkIdleView(view: TvViewState) {
     if (
       view.screen === 'guestModeOff' ||
       view.reminderReason === 'untrustedClock'

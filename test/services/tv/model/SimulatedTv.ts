@@ -21,10 +21,10 @@ import {Oracle} from './Oracle';
 export const APP_NAMES = ['app.one', 'app.two', 'app.three'];
 export const ACCOUNT_NAMES = ['first@example.com', 'second@example.com'];
 
-const SETTLE_STEP_MS = 10 * SECOND_MS;
-const MAX_SETTLE_STEP_COUNT = 200;
+const IDLE_POLL_INTERVAL_MS = 10 * SECOND_MS;
+const MAX_IDLE_POLL_COUNT = 200;
 
-/** The real services on a fake device, watched by the oracle. */
+/** The real services on a fake device, observed by the oracle. */
 export class SimulatedTv {
   readonly server = new ModelServer();
   readonly oracle = new Oracle(this.server);
@@ -32,7 +32,7 @@ export class SimulatedTv {
     packages: APP_NAMES.map(name => createFakeApp(name, name)),
   });
   readonly crashReporter = new FakeCrashReporter();
-  /** What the screen has told, which the host must be told too. */
+  /** The passes and failures that the screen has shown. The server must receive each. */
   readonly shownPassTimesMs = new Set<number>();
   readonly shownFailedApps = new Set<string>();
   system!: FakeTvSystem;
@@ -51,9 +51,9 @@ export class SimulatedTv {
     const clearAppData = device.clearAppData.bind(device);
     const removeAccount = device.removeAccount.bind(device);
     device.clearAppData = name =>
-      this.watchRemoval(name, () => clearAppData(name));
+      this.checkRemoval(name, () => clearAppData(name));
     device.removeAccount = (account: DeviceAccount) =>
-      this.watchRemoval(account.name, () => removeAccount(account));
+      this.checkRemoval(account.name, () => removeAccount(account));
     device.store.subscribe(({signedInPackageNames, accounts}) => {
       const names = [
         ...signedInPackageNames,
@@ -113,7 +113,7 @@ export class SimulatedTv {
     }
   }
 
-  /** Shows the oracle the overrides that the TV has queued for the server. */
+  /** Passes to the oracle the overrides that the TV has queued for the server. */
   collectOverrides() {
     const {uploads}: StoredTvState = JSON.parse(
       this.storage.items.get(TV_STATE_KEY)!,
@@ -135,19 +135,21 @@ export class SimulatedTv {
       );
       if (this.isAwake) {
         this.system.checkAlarm();
-        await this.settle();
+        await this.waitUntilIdle();
       }
     }
   }
 
   /** Lets the TV finish its work, then checks what holds between two steps. */
-  async settle() {
+  async waitUntilIdle() {
     await waitForMicrotasks();
-    for (let count = 0; this.isAwake && this.isBusy(); count++) {
-      if (count === MAX_SETTLE_STEP_COUNT) {
-        throw new Error(`The TV stays on ${this.view.screen}`);
+    for (let pollCount = 0; this.isAwake && this.isBusy(); pollCount++) {
+      if (pollCount === MAX_IDLE_POLL_COUNT) {
+        throw new Error(
+          `view.screen is still ${this.view.screen} after ${pollCount} polls`,
+        );
       }
-      await jest.advanceTimersByTimeAsync(SETTLE_STEP_MS);
+      await jest.advanceTimersByTimeAsync(IDLE_POLL_INTERVAL_MS);
     }
     if (!this.isAwake) {
       return;
@@ -157,7 +159,7 @@ export class SimulatedTv {
     if (this.hasSyncedSinceBoot) {
       oracle.confirmLastSchedule();
     }
-    oracle.checkSettledView(view);
+    oracle.checkIdleView(view);
     if (this.device.areUpdatesBlocked()) {
       oracle.violations.push('Updates are blocked outside a pass');
     }
@@ -173,7 +175,7 @@ export class SimulatedTv {
     return ['loading', 'checkoutProgress'].includes(this.view.screen);
   }
 
-  private watchRemoval(name: string, remove: () => Promise<boolean>) {
+  private checkRemoval(name: string, remove: () => Promise<boolean>) {
     this.oracle.checkClearAttempt(name, this.view);
     if (!this.device.areUpdatesBlocked()) {
       this.oracle.violations.push(

@@ -8,13 +8,13 @@ const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCE_COUNT ?? 400);
 const SEED = Number(process.env.MODEL_SEED ?? 1);
 const SEQUENCE_TIMEOUT_MS = 1_000;
 
-/** Restores the network, guest mode and power, so that the TV can deliver all that it owes. */
+/** Restores the network, guest mode and power, so that the TV can send every pending result. */
 async function recoverTv(tv: SimulatedTv) {
   const parameters = {first: 1, second: 0, powerCutIndex: null};
   await executeStep(tv, {name: 'setNetwork', ...parameters});
   await executeStep(tv, {name: 'setGuestMode', ...parameters});
   tv.powerOn(0);
-  await tv.settle();
+  await tv.waitUntilIdle();
 }
 
 function listUndeliveredResults({
@@ -49,7 +49,7 @@ async function runSequence(steps: Step[]) {
   jest.setSystemTime(START_MS);
   const tv = new SimulatedTv();
   tv.powerOn(0);
-  await tv.settle();
+  await tv.waitUntilIdle();
 
   for (const step of steps) {
     await executeStep(tv, step);

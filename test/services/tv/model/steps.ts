@@ -258,7 +258,7 @@ export async function executeStep(
       armPowerCut();
     }
   }
-  await tv.settle();
+  await tv.waitUntilIdle();
   tv.power.cutPowerAfter(Infinity);
   if (tv.power.isOn) {
     tv.oracle.chosenAtMs = null;

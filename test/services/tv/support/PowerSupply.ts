@@ -1,7 +1,7 @@
 /** The power of one boot. After a cut, no call of that boot takes effect or returns. */
 export class PowerSupply {
   isOn = true;
-  private remainingCallCount = Infinity;
+  private remainingStepCount = Infinity;
 
   constructor(private readonly onCut: () => void) {}
 
@@ -14,7 +14,7 @@ export class PowerSupply {
 
   /** Cuts the power at the `stepCount`th start or end of a call from now on. */
   cutPowerAfter(stepCount: number) {
-    this.remainingCallCount = stepCount;
+    this.remainingStepCount = stepCount;
   }
 
   /** Wraps an object whose methods are all asynchronous. */
@@ -23,19 +23,19 @@ export class PowerSupply {
       get:
         (_, name) =>
         async (...parameters: unknown[]) => {
-          await this.passStep();
+          await this.countStep();
           try {
             return await (target as any)[name](...parameters);
           } finally {
-            await this.passStep();
+            await this.countStep();
           }
         },
     });
   }
 
-  private passStep() {
-    this.remainingCallCount -= 1;
-    if (this.remainingCallCount <= 0) {
+  private countStep() {
+    this.remainingStepCount -= 1;
+    if (this.remainingStepCount <= 0) {
       this.cutPower();
     }
     return this.isOn ? undefined : new Promise(() => {});

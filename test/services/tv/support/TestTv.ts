@@ -149,7 +149,7 @@ export class TestTv {
   }
 
   /** Runs a command of the runtime and what follows from it. */
-  async run(command: (runtime: TvRuntime) => Promise<unknown>) {
+  async runCommand(command: (runtime: TvRuntime) => Promise<unknown>) {
     await command(this.runtime);
     await advanceTime();
   }
