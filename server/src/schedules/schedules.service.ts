@@ -15,6 +15,7 @@ import {
   type PropertyRow,
 } from './schedule.query';
 import {listScheduleStays} from './schedule-stays';
+import {getCompatibleZoneName} from './zone-names';
 
 function listClearRequests({openRuns}: DeviceRow): ClearRequestDto[] {
   return openRuns
@@ -82,6 +83,7 @@ export class SchedulesService {
   ): SchedulePropertyDto {
     return {
       ...settings,
+      timeZone: settings.timeZone && getCompatibleZoneName(settings.timeZone),
       wifi: expectsGuest
         ? readWifi({wifiSsid, encryptedWifiPassword}, this.cipher)
         : null,
