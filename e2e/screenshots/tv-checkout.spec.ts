@@ -65,7 +65,11 @@ const STATES: Record<string, TvViewState> = {
     reminderReason: 'offline',
   }),
   'partial-result': createRoomReadyState({
-    unclearedItems: {appLabels: ['Hulu', 'Plex'], hasAccounts: false},
+    unclearedItems: {
+      appLabels: ['Hulu', 'Plex'],
+      hasAccounts: false,
+      isUnverified: false,
+    },
   }),
   'partial-result-german-40-apps': createRoomReadyState({
     language: 'de',
@@ -73,6 +77,7 @@ const STATES: Record<string, TvViewState> = {
     unclearedItems: {
       appLabels: createAppViews(40).map(app => app.label),
       hasAccounts: true,
+      isUnverified: false,
     },
   }),
 };

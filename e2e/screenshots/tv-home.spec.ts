@@ -52,7 +52,11 @@ const STATES: Record<string, TvViewState> = {
   'guest-home-german-every-warning': {
     ...longTextState,
     reminderReason: 'missingRights',
-    unclearedItems: {appLabels: ['Tubi'], hasAccounts: true},
+    unclearedItems: {
+      appLabels: ['Tubi'],
+      hasAccounts: true,
+      isUnverified: true,
+    },
   },
   'guest-home-spanish': createGuestHomeState({
     language: 'es',
@@ -72,7 +76,11 @@ const STATES: Record<string, TvViewState> = {
     reminderReason: 'missingRights',
   }),
   'guest-home-uncleared-apps': createGuestHomeState({
-    unclearedItems: {appLabels: ['Tubi', 'Peacock'], hasAccounts: false},
+    unclearedItems: {
+      appLabels: ['Tubi', 'Peacock'],
+      hasAccounts: false,
+      isUnverified: false,
+    },
   }),
   'guest-home-unbooked': createGuestHomeState({
     stay: createStayView({

@@ -36,6 +36,8 @@ export interface StayView {
   id: string;
   /** False for "Just watching", which ends on this TV only and has no time picker. */
   isBooked: boolean;
+  /** False during an early check-in, when a checkout ends the stay on this TV only. */
+  hasArrived: boolean;
   /** At most 20 characters. Null when it is missing, and before the arrival. */
   guestFirstName: string | null;
   /** The effective checkout. */
@@ -74,6 +76,8 @@ export interface LastResultView {
 export interface UnclearedItemsView {
   appLabels: string[];
   hasAccounts: boolean;
+  /** The pass lacked rights or could not list the accounts, so the items may be in use or absent. */
+  isUnverified: boolean;
 }
 
 /** A choice of "Start watching" (rule 19). `endsAtMs` is when its sign-ins are cleared. */

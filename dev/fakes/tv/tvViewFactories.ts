@@ -40,6 +40,7 @@ export function createStayView(overrides: Partial<StayView> = {}): StayView {
   return {
     id: 'stay-1',
     isBooked: true,
+    hasArrived: true,
     guestFirstName: 'Ana',
     checkoutAtMs: VIEW_CHECKOUT_MS,
     departureAtMs: VIEW_CHECKOUT_MS,

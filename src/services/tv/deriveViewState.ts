@@ -54,6 +54,9 @@ export function deriveViewState(context: TvContext): TvViewState {
     unclearedItems: failedItems && {
       appLabels: failedItems.apps.map(app => app.label),
       hasAccounts: hasFailedAccounts(failedItems.accounts),
+      isUnverified:
+        failedItems.accounts === 'unknown' ||
+        failedItems.apps.some(app => app.error === 'missingRights'),
     },
     watchingChoices:
       screen === 'roomReady' ? getWatchingChoices(record, timeline, nowMs) : [],
@@ -117,10 +120,12 @@ function deriveStay(
     return null;
   }
   const bookedProperty = activeStay.isBooked ? schedule?.property : null;
-  const name = stay.arrivalAtMs <= nowMs ? stay.guestFirstName : null;
+  const hasArrived = stay.arrivalAtMs <= nowMs;
+  const name = hasArrived ? stay.guestFirstName : null;
   return {
     id: stay.id,
     isBooked: activeStay.isBooked,
+    hasArrived,
     guestFirstName: shortenName(name ?? '') || null,
     checkoutAtMs: getClearTimeMs(activeStay, timeline, nowMs),
     departureAtMs: stay.departureAtMs,

@@ -103,6 +103,14 @@ describe('Check out now', () => {
     ).toBeOnTheScreen();
   });
 
+  it('says that only this TV signs out during an early check-in', async () => {
+    await openDialog({hasArrived: false});
+
+    await press('Check out now');
+
+    expect(screen.getByText(/^This TV signs out/)).toBeOnTheScreen();
+  });
+
   it('says that only this TV signs out of an unbooked stay', async () => {
     await openDialog({isBooked: false});
 

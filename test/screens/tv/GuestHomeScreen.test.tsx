@@ -99,7 +99,11 @@ describe('reminder', () => {
   it('names the apps that are out of the grid because they were not cleared', async () => {
     await renderTvApp(
       createGuestHomeState({
-        unclearedItems: {appLabels: ['Tubi', 'Peacock'], hasAccounts: false},
+        unclearedItems: {
+          appLabels: ['Tubi', 'Peacock'],
+          hasAccounts: false,
+          isUnverified: false,
+        },
       }),
     );
 
@@ -112,7 +116,11 @@ describe('reminder', () => {
     await renderTvApp(
       createGuestHomeState({
         reminderReason: 'missingRights',
-        unclearedItems: {appLabels: ['Netflix'], hasAccounts: true},
+        unclearedItems: {
+          appLabels: ['Netflix'],
+          hasAccounts: true,
+          isUnverified: true,
+        },
       }),
     );
 

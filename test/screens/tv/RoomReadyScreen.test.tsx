@@ -21,7 +21,11 @@ it('claims no sign-out on a TV that has had no checkout', async () => {
 it('names what may still be signed in, in place of "Room ready"', async () => {
   await renderTvApp(
     createRoomReadyState({
-      unclearedItems: {appLabels: ['Hulu'], hasAccounts: true},
+      unclearedItems: {
+        appLabels: ['Hulu'],
+        hasAccounts: true,
+        isUnverified: false,
+      },
     }),
   );
 

@@ -133,9 +133,13 @@ describe('"I\'m checking in" (rule 19)', () => {
 
     expect(stayBeforeArrival).toMatchObject({
       id: mateo.id,
+      hasArrived: false,
       guestFirstName: null,
     });
-    expect(tv.view.stay?.guestFirstName).toBe('Mateo');
+    expect(tv.view.stay).toMatchObject({
+      hasArrived: true,
+      guestFirstName: 'Mateo',
+    });
   });
 
   it('keeps the sign-ins past the arrival', async () => {

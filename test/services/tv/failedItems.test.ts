@@ -30,6 +30,7 @@ describe('after a failure (rule 16)', () => {
     expect(tv.view.unclearedItems).toEqual({
       appLabels: ['Netflix'],
       hasAccounts: false,
+      isUnverified: false,
     });
     expect(tv.view.lastResult?.result).toBe('partial');
   });
@@ -158,6 +159,18 @@ describe('a TV without rights', () => {
 
     expect(tv.view).toMatchObject({screen: 'guestHome', stay: null});
     expect(tv.view.apps).toHaveLength(10);
+  });
+
+  it('keeps its uncleared items unverified after getting its rights', async () => {
+    const tv = await startLinkedTv([ana], {rights: NO_RIGHTS});
+    await tv.advanceToHour(2);
+
+    tv.device.store.setState({
+      rights: {canClearApps: true, canRemoveAccounts: true},
+    });
+    await advanceTime(MINUTE_MS);
+
+    expect(tv.view.unclearedItems?.isUnverified).toBe(true);
   });
 
   it('announces no sign-out', async () => {

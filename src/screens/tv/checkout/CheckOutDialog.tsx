@@ -38,9 +38,9 @@ export function CheckOutDialog({
           tone="warning"
           title={t('checkOut.confirmTitle')}
           message={t(
-            stay.isBooked
+            stay.isBooked && stay.hasArrived
               ? 'checkOut.confirmMessage'
-              : 'checkOut.unbookedConfirmMessage',
+              : 'checkOut.thisTvConfirmMessage',
           )}
           confirmLabel={t('checkOut.confirm')}
           onConfirm={() => runtime.checkOutNow()}

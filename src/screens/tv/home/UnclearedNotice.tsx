@@ -13,16 +13,16 @@ export function UnclearedNotice(): ReactElement | null {
   const {t} = useTranslation('tv');
   const styles = useStyles(createStyles);
   const items = useTvState(state => state.unclearedItems);
-  const lacksRights = useTvState(
-    state => state.reminderReason === 'missingRights',
-  );
   if (items === null) {
     return null;
   }
 
-  function describeItems({appLabels, hasAccounts}: UnclearedItemsView): string {
-    // Without rights the apps stay in the grid, and the accounts cannot be listed.
-    if (lacksRights) {
+  function describeItems({
+    appLabels,
+    hasAccounts,
+    isUnverified,
+  }: UnclearedItemsView): string {
+    if (isUnverified) {
       const accountLabels = hasAccounts ? [t('progress.accounts')] : [];
       const labels = [...accountLabels, ...appLabels].join(', ');
       return t('home.possibleSignIns', {labels});
