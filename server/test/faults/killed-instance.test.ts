@@ -1,8 +1,8 @@
 import {expect, it} from 'vitest';
+import {blockWrites} from '../support/block-writes';
 import {ANA, createRental, createRentalAtCheckout} from '../support/rental';
 import {useTestServer} from '../support/test-server';
 import {
-  blockWrites,
   connectProvider,
   EXTENDED_CHECKOUT,
   FAILED_PASS,

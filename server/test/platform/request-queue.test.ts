@@ -1,5 +1,5 @@
 import {expect, it} from 'vitest';
-import {blockWrites} from '../faults/fault-fixtures';
+import {blockWrites} from '../support/block-writes';
 import {createRental} from '../support/rental';
 import {useTestServer} from '../support/test-server';
 
