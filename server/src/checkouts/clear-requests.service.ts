@@ -14,6 +14,7 @@ import {UPDATE_LOCK} from '../database/row-locks';
 import {Device} from '../devices/device.entity';
 import {EventPublisher} from '../events/event-publisher';
 import {findHostProperty} from '../properties/find-host-property';
+import {preventPropertyDeletion} from '../properties/prevent-property-deletion';
 import type {Property} from '../properties/property.entity';
 import {ReservationWriter} from '../reservations/reservation-writer.service';
 import {loadPropertyStays} from '../reservations/stay-timeline';
@@ -79,6 +80,7 @@ export class ClearRequestsService {
   async retryRun(hostId: string, runId: string): Promise<RunDetailDto> {
     const {propertyId} = await this.runs.findHostRun(hostId, runId);
     await this.dataSource.transaction(async manager => {
+      await preventPropertyDeletion(manager, propertyId);
       const deviceIds = (
         await this.findGuestModeDevices(manager, propertyId)
       ).map(device => device.id);

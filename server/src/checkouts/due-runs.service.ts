@@ -7,22 +7,25 @@ import {EventPublisher} from '../events/event-publisher';
 const CHECK_INTERVAL_MS = 1000;
 const BATCH_STAY_COUNT = 500;
 
+/** Skips the stays of a property that is being deleted. */
 const LOCK_DUE_STAYS_SQL = `
-  SELECT id FROM reservation
+  SELECT reservation.id FROM reservation JOIN property ON property.id = property_id
   WHERE NOT is_checkout_processed AND checkout_at <= $1
   ORDER BY checkout_at
   LIMIT ${BATCH_STAY_COUNT}
-  FOR NO KEY UPDATE SKIP LOCKED`;
+  FOR KEY SHARE OF property SKIP LOCKED FOR NO KEY UPDATE OF reservation SKIP LOCKED`;
 
 /**
  * A stay that never had the TVs (cancelled before its arrival, or covered by an earlier stay under
  * rule 5) concerns only a TV that holds it. A run without TVs is not created. A run can exist
  * already, because a TV's result can arrive just before the server's clock reaches the checkout.
+ * The first subquery locks each stay's property before the stay (see row-locks.ts).
  */
 const START_RUNS_SQL = `
   WITH due AS (
     UPDATE reservation SET is_checkout_processed = true
     WHERE id = ANY($1) AND NOT is_checkout_processed AND checkout_at <= $2
+      AND EXISTS (SELECT FROM property WHERE id = property_id FOR KEY SHARE)
     RETURNING id, property_id, run_id, checkout_trigger, arrival_at, starts_at, checkout_at
   ), part AS (
     SELECT due.*, device.id AS device_id, device.room_label

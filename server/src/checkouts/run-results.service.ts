@@ -2,7 +2,9 @@ import {Injectable} from '@nestjs/common';
 import {DataSource, type EntityManager} from 'typeorm';
 import {AlertsService} from '../alerts/alerts.service';
 import {Clock} from '../clock/clock';
+import {createNotFoundException} from '../common/api-exception';
 import {EventPublisher} from '../events/event-publisher';
+import {preventPropertyDeletion} from '../properties/prevent-property-deletion';
 import {ReservationWriter} from '../reservations/reservation-writer.service';
 import {DueRunsService} from './due-runs.service';
 import {saveClearedPass, saveSkippedPass} from './result-storage';
@@ -66,6 +68,9 @@ export class RunResultsService {
     target: ResultTarget,
     results: RunResultsDto,
   ): Promise<void> {
+    if (!(await preventPropertyDeletion(manager, target.propertyId))) {
+      throw createNotFoundException('Run');
+    }
     const {hasUnexpectedFailure} = await saveClearedPass(
       manager,
       target,

@@ -13,10 +13,11 @@ const ARRIVAL_LEAD_MS = HOUR_MS;
 /** Lets the TVs finish their pass when the next arrival is near, or the checkout is backdated. */
 const MINIMUM_SILENCE_MS = 5 * MINUTE_MS;
 
+/** Skips the runs of a property that is being deleted. */
 const CLAIM_SILENT_RUNS_SQL = `
   WITH silent_run AS (
-    SELECT id, property_id FROM checkout_run run
-    WHERE id IN (SELECT run_id FROM run_device WHERE result = 'pending' AND NOT is_silence_alerted AND pending_since <= $1)
+    SELECT run.id, property_id FROM checkout_run run JOIN property ON property.id = property_id
+    WHERE run.id IN (SELECT run_id FROM run_device WHERE result = 'pending' AND NOT is_silence_alerted AND pending_since <= $1)
       AND (started_at <= $2 OR EXISTS (
         SELECT FROM reservation next_stay
         WHERE next_stay.property_id = run.property_id AND next_stay.checkout_at > run.started_at
@@ -24,7 +25,7 @@ const CLAIM_SILENT_RUNS_SQL = `
           AND next_stay.starts_at <= least(next_stay.checkout_at, $3)
       ))
     LIMIT ${BATCH_RUN_COUNT}
-    FOR NO KEY UPDATE SKIP LOCKED
+    FOR KEY SHARE OF property SKIP LOCKED FOR NO KEY UPDATE OF run SKIP LOCKED
   ), silent_part AS (
     UPDATE run_device SET is_silence_alerted = true
     FROM silent_run

@@ -3,8 +3,10 @@ import {Any, DataSource, type EntityManager} from 'typeorm';
 import {withdrawDevices} from '../checkouts/run-withdrawal';
 import {Clock} from '../clock/clock';
 import {ApiException} from '../common/api-exception';
+import {UPDATE_LOCK} from '../database/row-locks';
 import {EventPublisher} from '../events/event-publisher';
 import {findHostProperty} from '../properties/find-host-property';
+import {preventPropertyDeletion} from '../properties/prevent-property-deletion';
 import {Property} from '../properties/property.entity';
 import {
   type RateLimitRule,
@@ -86,6 +88,7 @@ export class DeviceLinkService {
     {code, propertyId, roomLabel, adminPin}: LinkRequestDto,
   ): Promise<DeviceDto> {
     return this.runAttempt(hostId, async manager => {
+      await preventPropertyDeletion(manager, propertyId);
       const {device} = await this.linkCodes.lockDeviceByCode(manager, code);
       const linkedProperty = await this.findLinkedProperty(
         manager,
@@ -150,9 +153,12 @@ export class DeviceLinkService {
     manager: EntityManager,
     propertyIds: string[],
   ): Promise<void> {
+    // The lock waits for a TV's move to another property, and then omits that TV.
     const devices = await manager.find(Device, {
       select: {id: true},
       where: {propertyId: Any(propertyIds)},
+      order: {id: 'ASC'},
+      lock: UPDATE_LOCK,
     });
     await this.unlinkDevices(
       manager,

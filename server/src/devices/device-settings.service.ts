@@ -12,10 +12,9 @@ import {loadDeviceDto} from './device.mapper';
 import type {ClearingDto} from './device-link.dto';
 import type {GuestModeRequestDto} from './device-report.dto';
 import {
-  isLinked,
   type LinkedDevice,
-  lockDevice,
   lockHostDevice,
+  lockLinkedDevice,
 } from './lock-host-device';
 import {SetupAlertsService} from './setup-alerts.service';
 
@@ -84,9 +83,9 @@ export class DeviceSettingsService {
     {guestMode, activationId, stayId, requestedAt}: GuestModeRequestDto,
   ): Promise<void> {
     await this.dataSource.transaction(async manager => {
-      const device = await lockDevice(manager, deviceId);
+      const device = await lockLinkedDevice(manager, deviceId);
       if (
-        !isLinked(device) ||
+        !device ||
         (device.guestModeChangedAt !== null &&
           requestedAt < device.guestModeChangedAt)
       ) {

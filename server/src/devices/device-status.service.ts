@@ -4,6 +4,7 @@ import {Clock} from '../clock/clock';
 import {EventPublisher} from '../events/event-publisher';
 import {storeHeartbeat} from './heartbeat-storage';
 import type {HeartbeatDto, ReportedAppDto} from './device-report.dto';
+import {lockLinkedDevice} from './lock-host-device';
 import {SetupAlertsService} from './setup-alerts.service';
 
 const APPS_SQL = `
@@ -31,9 +32,11 @@ export class DeviceStatusService {
       this.clock.getNow(),
     );
     if (effects?.isSetupAlertDue) {
-      await this.dataSource.transaction(manager =>
-        this.setupAlerts.raiseAlertIfDue(manager, deviceId),
-      );
+      await this.dataSource.transaction(async manager => {
+        if (await lockLinkedDevice(manager, deviceId)) {
+          await this.setupAlerts.raiseAlertIfDue(manager, deviceId);
+        }
+      });
     }
     if (effects?.hasVisibleChange) {
       await this.events.publishToHost(

@@ -6,6 +6,7 @@ import {
   createNotFoundException,
 } from '../common/api-exception';
 import {Device} from '../devices/device.entity';
+import {preventPropertyDeletion} from '../properties/prevent-property-deletion';
 import type {OverrideRequestDto} from './checkout-override.dto';
 import {getPlannedEnd} from './effective-checkout';
 import {ReservationWriter} from './reservation-writer.service';
@@ -35,9 +36,13 @@ export class GuestOverridesService {
       const {propertyId} = await manager.findOneByOrFail(Device, {
         id: deviceId,
       });
-      const [stay] = propertyId
-        ? await this.writer.lockReservations(manager, {id: stayId, propertyId})
-        : [];
+      const [stay] =
+        propertyId && (await preventPropertyDeletion(manager, propertyId))
+          ? await this.writer.lockReservations(manager, {
+              id: stayId,
+              propertyId,
+            })
+          : [];
       if (!stay) {
         throw createNotFoundException('Stay');
       }

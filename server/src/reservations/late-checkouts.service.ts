@@ -2,6 +2,7 @@ import {HttpStatus, Injectable} from '@nestjs/common';
 import {DataSource, type EntityManager, LessThan, MoreThan, Not} from 'typeorm';
 import {Clock} from '../clock/clock';
 import {ApiException, createNotFoundException} from '../common/api-exception';
+import {preventPropertyDeletion} from '../properties/prevent-property-deletion';
 import {Property} from '../properties/property.entity';
 import {type ReservationDto, toReservationDto} from './reservation.dto';
 import {Reservation} from './reservation.entity';
@@ -86,13 +87,15 @@ export class LateCheckoutsService {
     hostId: string,
     id: string,
   ): Promise<Reservation> {
-    const [stay] = await this.writer.lockReservations(manager, {id});
+    const unlocked = await manager.findOneBy(Reservation, {id});
     if (
-      !stay ||
-      !(await manager.existsBy(Property, {id: stay.propertyId, hostId}))
+      !unlocked ||
+      !(await manager.existsBy(Property, {id: unlocked.propertyId, hostId})) ||
+      !(await preventPropertyDeletion(manager, unlocked.propertyId))
     ) {
       throw createNotFoundException('Reservation');
     }
+    const [stay] = await this.writer.lockReservations(manager, {id});
     return stay;
   }
 

@@ -9,8 +9,17 @@ const PURGE_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Each statement receives, as $1, the instant that lies `retention` before now. */
 const PURGE_RULES: {retention: DurationLike; sql: string}[] = [
-  {retention: 0, sql: 'DELETE FROM magic_link_token WHERE expires_at <= $1'},
-  {retention: 0, sql: 'DELETE FROM session WHERE expires_at <= $1'},
+  // The deletion of an account locks rows of these two tables in another order.
+  {
+    retention: 0,
+    sql: `DELETE FROM magic_link_token WHERE token_hash IN (
+            SELECT token_hash FROM magic_link_token WHERE expires_at <= $1 FOR UPDATE SKIP LOCKED)`,
+  },
+  {
+    retention: 0,
+    sql: `DELETE FROM session WHERE id IN (
+            SELECT id FROM session WHERE expires_at <= $1 FOR UPDATE SKIP LOCKED)`,
+  },
   // Until then, an expired code is answered with "Code expired" rather than "unknown".
   {retention: {days: 1}, sql: 'DELETE FROM link_code WHERE expires_at <= $1'},
   {

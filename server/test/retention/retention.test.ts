@@ -90,6 +90,23 @@ it('deletes only the expired sessions', async () => {
   ]);
 });
 
+it.each(['magic_link_token', 'session'])(
+  'does not wait for an expired %s row that the deletion of an account has locked',
+  async tableName => {
+    const {email} = await signInHost(server);
+    await server.request('POST', '/auth/magic', {body: {email}});
+    server.clock.advance({days: 90});
+
+    const remainingRows = await server.dataSource.transaction(async manager => {
+      await manager.query(`SELECT FROM ${tableName} FOR UPDATE`);
+      await server.runDueWork();
+      return manager.query(`SELECT FROM ${tableName}`);
+    });
+
+    expect(remainingRows).toHaveLength(1);
+  },
+);
+
 it('deletes a link code one day after it expired', async () => {
   const {id: deviceId} = await insertDevice(server, null);
   await server.dataSource.manager.insert(LinkCode, [

@@ -1,0 +1,243 @@
+import {randomUUID} from 'node:crypto';
+import {beforeEach, describe, expect, it} from 'vitest';
+import {PinoLogger} from '../../src/http/pino-logger';
+import {blockWrites} from '../support/block-writes';
+import {createProperty} from '../support/factories';
+import {
+  createSourceStay,
+  FakeBookingSource,
+} from '../support/fake-booking-source';
+import {ANA, createRental, createRentalAtCheckout} from '../support/rental';
+import {useTestServer} from '../support/test-server';
+import {createAppResult} from '../support/tv-client';
+import {connectFakeAccount} from '../sync/sync-fixtures';
+
+const FAILED_PASS = {apps: [createAppResult('Netflix', 'timeout')]};
+
+const errorLines: string[] = [];
+const logger = new PinoLogger('error', {write: line => errorLines.push(line)});
+const source = new FakeBookingSource();
+const server = useTestServer(() => ({bookingSources: [source], logger}));
+
+beforeEach(() => {
+  errorLines.length = 0;
+});
+
+/** An operation on a property, and what identifies that property's account and connection. */
+interface PreparedOperation {
+  host: {token: string};
+  property: {connectionId: string};
+  execute: () => Promise<unknown>;
+}
+
+async function prepareCheckout() {
+  const rental = await createRental(server);
+  const stay = await rental.bookStay();
+  server.clock.setNow(ANA.departureAt);
+  return {...rental, stay, execute: () => server.runDueWork()};
+}
+
+async function prepareSilenceAlert() {
+  const rental = await createRentalAtCheckout(server);
+  server.clock.advance({days: 1});
+  return {...rental, execute: () => server.runDueWork()};
+}
+
+async function prepareUpload() {
+  const {tv, stay, ...rental} = await createRentalAtCheckout(server);
+  return {...rental, execute: () => tv.uploadResults(stay, FAILED_PASS)};
+}
+
+async function prepareUploadBeforeRun() {
+  const {tv, stay, ...rental} = await prepareCheckout();
+  return {...rental, execute: () => tv.uploadResults(stay)};
+}
+
+async function prepareRetry() {
+  const {tv, stay, ...rental} = await createRentalAtCheckout(server);
+  await tv.uploadResults(stay, FAILED_PASS);
+  const path = `/runs/${stay.runId}/retry`;
+  return {...rental, execute: () => rental.requestAsHost('POST', path)};
+}
+
+async function prepareOverride() {
+  const {tv, ...rental} = await createRental(server);
+  const stay = await rental.bookStay();
+  await tv.sendOverride(stay, 'guestNow');
+  await server.runDueWork();
+  return {...rental, execute: () => tv.sendOverride(stay, 'guestResumed')};
+}
+
+async function prepareLateCheckout() {
+  const {stay, ...rental} = await createRentalAtCheckout(server);
+  const path = `/reservations/${stay.id}/late-checkout`;
+  const body = {checkoutAt: '2030-06-11T13:00:00Z'};
+  return {...rental, execute: () => rental.requestAsHost('PUT', path, body)};
+}
+
+async function prepareLink() {
+  const rental = await createRental(server);
+  const {id: propertyId} = await createProperty(server, rental.host, {
+    connectionId: rental.property.connectionId,
+  });
+  const code = await rental.tv.createLinkCode();
+  const body = {code, propertyId, adminPin: '1234'};
+  return {
+    ...rental,
+    execute: () => rental.requestAsHost('POST', '/link', body),
+  };
+}
+
+async function prepareSetupAlert() {
+  const {tv, ...rental} = await createRental(server);
+  const heartbeat = {missingRights: ['clearApps']};
+  return {...rental, execute: () => tv.sendHeartbeat(heartbeat)};
+}
+
+/** Enabling the guest mode of this TV raises an alert. */
+async function createRentalWithIncompleteSetup() {
+  const rental = await createRental(server);
+  const tv = await rental.addTv('Office', {
+    guestMode: false,
+    missingRights: ['clearApps'],
+  });
+  return {...rental, tv};
+}
+
+async function prepareGuestModeOnPhone() {
+  const {tv, ...rental} = await createRentalWithIncompleteSetup();
+  const path = `/devices/${tv.id}`;
+  const body = {guestMode: true};
+  return {...rental, execute: () => rental.requestAsHost('PATCH', path, body)};
+}
+
+async function prepareGuestModeOnTv() {
+  const {tv, ...rental} = await createRentalWithIncompleteSetup();
+  const body = {
+    guestMode: true,
+    activationId: randomUUID(),
+    stayId: null,
+    requestedAt: server.clock.getNow(),
+  };
+  return {...rental, execute: () => tv.request('PUT', 'guest-mode', body)};
+}
+
+async function prepareSync() {
+  const {account, connection} = await connectFakeAccount(server, source);
+  account.stays = [createSourceStay('2030-06-08', '2030-06-12')];
+  const path = `/connections/${connection.id}/sync`;
+  return {
+    host: connection.host,
+    property: await connection.findProperty(),
+    execute: () => connection.request('POST', path),
+  };
+}
+
+function deleteConnection({host, property}: PreparedOperation) {
+  return server.request(
+    'DELETE',
+    `/connections/${property.connectionId}`,
+    host,
+  );
+}
+
+function deleteAccount({host}: PreparedOperation) {
+  return server.request('DELETE', '/account', host);
+}
+
+async function waitForTwoBlockedTransactions() {
+  await expect
+    .poll(() =>
+      server.dataSource.query(
+        `SELECT pid FROM pg_stat_activity
+         WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+      ),
+    )
+    .toHaveLength(2);
+}
+
+// Each table name selects the write at which the first transaction is paused, with its row locks held.
+describe.each([
+  ['a connection', deleteConnection, 'provider_token'],
+  ['an account', deleteAccount, 'magic_link_token'],
+])('deleting %s', (_subject, sendDeletion, deletionTableName) => {
+  it.each([
+    ['the start of a run', prepareCheckout, 'checkout_run'],
+    ['the alert for a silent TV', prepareSilenceAlert, 'alert'],
+    ['an upload', prepareUpload, 'alert'],
+    ['a retry request', prepareRetry, 'run_device'],
+    ['an override', prepareOverride, 'checkout_override'],
+    ['a late checkout', prepareLateCheckout, 'checkout_override'],
+    ['a link', prepareLink, 'link_code'],
+    ['the alert for missing rights', prepareSetupAlert, 'alert'],
+    ['a guest mode change on the phone', prepareGuestModeOnPhone, 'alert'],
+    ['a guest mode change on the TV', prepareGuestModeOnTv, 'alert'],
+    ['a sync', prepareSync, 'reservation'],
+  ])('waits for %s', async (_name, prepareOperation, tableName) => {
+    const operation = await prepareOperation();
+    const table = await blockWrites(server, tableName);
+    const execution = operation.execute();
+    await table.waitForBlockedWrite();
+
+    const deletion = sendDeletion(operation);
+    await waitForTwoBlockedTransactions();
+    await table.releaseLock();
+
+    const [response] = await Promise.all([deletion, execution]);
+    expect(errorLines).toEqual([]);
+    expect(response.status).toBe(204);
+  });
+
+  it.each([
+    ['an upload', 404, prepareUpload],
+    ['an upload that precedes its run', 404, prepareUploadBeforeRun],
+    ['a retry request', 404, prepareRetry],
+    ['an override', 404, prepareOverride],
+    ['a late checkout', 404, prepareLateCheckout],
+    ['a link', 404, prepareLink],
+    ['a heartbeat', 204, prepareSetupAlert],
+    ['a guest mode change on the phone', 404, prepareGuestModeOnPhone],
+    ['a guest mode change on the TV', 204, prepareGuestModeOnTv],
+    ['a sync', 404, prepareSync],
+  ])(
+    'makes %s wait, and then answers it with %i',
+    async (_name, expectedStatus, prepareOperation) => {
+      const operation = await prepareOperation();
+      const table = await blockWrites(server, deletionTableName);
+      const deletion = sendDeletion(operation);
+      await table.waitForBlockedWrite();
+
+      const execution = operation.execute();
+      await waitForTwoBlockedTransactions();
+      await table.releaseLock();
+
+      expect(await Promise.all([deletion, execution])).toMatchObject([
+        {status: 204},
+        {status: expectedStatus},
+      ]);
+    },
+  );
+});
+
+it('keeps the link of a TV that moves to another connection while its former one is deleted', async () => {
+  const {host, property, tv, requestAsHost} = await createRental(server);
+  const cabin = await createProperty(server, host);
+  const code = await tv.createLinkCode();
+  const runDevices = await blockWrites(server, 'run_device');
+  const link = requestAsHost('POST', '/link', {
+    code,
+    propertyId: cabin.id,
+    adminPin: '1234',
+  });
+  await runDevices.waitForBlockedWrite();
+
+  const deletion = requestAsHost(
+    'DELETE',
+    `/connections/${property.connectionId}`,
+  );
+  await waitForTwoBlockedTransactions();
+  await runDevices.releaseLock();
+  await Promise.all([link, deletion]);
+
+  expect((await tv.getSchedule()).property).toMatchObject({id: cabin.id});
+});
