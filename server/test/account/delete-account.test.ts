@@ -10,8 +10,8 @@ const server = useTestServer();
 async function createAccount() {
   const host = await signInHost(server);
   const property = await createProperty(server, host);
-  const device = await insertDevice(server, property, {roomLabel: 'Loft'});
   await insertStay(server, property);
+  const device = await insertDevice(server, property, {roomLabel: 'Loft'});
   await insertRun(server, property, device);
   await server.app.get(AlertsService).raiseAlert(server.dataSource.manager, {
     hostId: host.id,

@@ -182,6 +182,7 @@ describe('DELETE /connections/:id', () => {
     const {account, connection} = await connectFakeAccount(server, source);
     const releaseReply = account.holdNextReply();
     await server.request('POST', connection.webhookPath);
+    await expect.poll(() => account.readCount).toBe(2);
 
     await connection.request('DELETE', `/connections/${connection.id}`);
     releaseReply();

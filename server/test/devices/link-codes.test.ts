@@ -60,14 +60,10 @@ describe('a link code', () => {
     {timeout: BULK_TEST_TIMEOUT_MS},
     async () => {
       const {linkDevice} = await prepareLink(server);
-      const codes = await Promise.all(
-        Array.from({length: 200}, async () =>
-          (await createTv(server, null)).createLinkCode(),
-        ),
-      );
 
       const statuses = new Set();
-      for (const code of codes) {
+      for (let index = 0; index < 200; index++) {
+        const code = await (await createTv(server, null)).createLinkCode();
         statuses.add((await linkDevice({code})).status);
       }
 

@@ -160,7 +160,7 @@ it('repeats a sync whose connection is terminated', async () => {
   const reservations = await blockWrites(server, 'reservation');
   account.extendStay();
   await account.sendWebhook(instance);
-  await reservations.waitForBlockedWrite();
+  await reservations.waitForBlockedWrite('insert');
 
   await terminateConnections(server);
   await reservations.releaseLock();

@@ -66,7 +66,7 @@ it('repeats the sync that a killed instance was storing', async () => {
   const reservations = await blockWrites(server, 'reservation');
   account.extendStay();
   await account.sendWebhook(killed);
-  await reservations.waitForBlockedWrite();
+  await reservations.waitForBlockedWrite('insert');
 
   await killed.kill();
   await reservations.releaseLock();

@@ -4,8 +4,9 @@ import {SERVER_ENTRY_POINT, ServerProcess} from '../processes/server-process';
 import {TestInstance} from '../support/test-instance';
 import type {TestServer} from '../support/test-server';
 
-/** Tells the processes' database connections from the test's own. */
+/** Distinguishes the processes' database connections from the test's own. */
 export const PROCESS_APPLICATION_NAME = 'afterstay-process';
+const TERMINATION_TIMEOUT_MS = 10_000;
 
 /** An instance in its own process, with its periodic tasks and job runner running. */
 export class ProcessInstance extends TestInstance {
@@ -53,7 +54,15 @@ export async function startProcess(
       DATABASE_URL: databaseUrl.href,
     },
   );
-  onTestFinished(() => serverProcess.stop('SIGKILL'));
+  onTestFinished(async () => {
+    await serverProcess.stop('SIGKILL');
+    // PostgreSQL completes the statements of a killed client, which could write during the next test.
+    await server.dataSource.query(
+      `SELECT pg_terminate_backend(pid, $2) FROM pg_stat_activity
+       WHERE datname = current_database() AND application_name = $1`,
+      [PROCESS_APPLICATION_NAME, TERMINATION_TIMEOUT_MS],
+    );
+  });
   await serverProcess.start();
   return new ProcessInstance(serverProcess);
 }

@@ -1,10 +1,10 @@
 import {once} from 'node:events';
 import {get, type IncomingMessage} from 'node:http';
 import {createParser} from 'eventsource-parser';
-import {expect, onTestFinished, vi} from 'vitest';
+import {expect, onTestFinished} from 'vitest';
 import type {TestInstance} from './test-instance';
 
-const EVENT_TIMEOUT_MS = 15_000;
+const POLL_INTERVAL_MS = 10;
 
 /** Subscribes until the end of the current test. */
 export async function openEventStream(
@@ -32,16 +32,12 @@ export async function openEventStream(
     events,
     closed: new Promise(resolve => response.on('close', resolve)),
     /** Removes the oldest event called `name`, and returns its data. */
-    waitForEvent: (name: string) =>
-      vi.waitFor(
-        () => {
-          const index = events.findIndex(event => event.name === name);
-          if (index === -1) {
-            throw new Error(`No ${name} event received on ${path}`);
-          }
-          return events.splice(index, 1)[0].data;
-        },
-        {timeout: EVENT_TIMEOUT_MS, interval: 10},
-      ),
+    async waitForEvent(name: string) {
+      const listNames = () => events.map(event => event.name);
+      await expect
+        .poll(listNames, {interval: POLL_INTERVAL_MS})
+        .toContain(name);
+      return events.splice(listNames().indexOf(name), 1)[0].data;
+    },
   };
 }
