@@ -65,11 +65,6 @@ export async function createApp(
   return app;
 }
 
-export function startBackgroundWork(app: NestFastifyApplication): void {
-  app.get(JobQueue).start();
-  app.get(Ticker).start();
-}
-
 /** Serves requests and runs background work until SIGTERM or SIGINT. */
 export async function startServer(
   app: NestFastifyApplication,
@@ -81,5 +76,6 @@ export async function startServer(
     host: settings.listenAddress,
     backlog: LISTEN_BACKLOG,
   });
-  startBackgroundWork(app);
+  app.get(JobQueue).start();
+  app.get(Ticker).start();
 }

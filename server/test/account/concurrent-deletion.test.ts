@@ -9,10 +9,8 @@ import {
 } from '../support/fake-booking-source';
 import {ANA, createRental, createRentalAtCheckout} from '../support/rental';
 import {useTestServer} from '../support/test-server';
-import {createAppResult} from '../support/tv-client';
+import {FAILED_PASS} from '../support/tv-client';
 import {connectFakeAccount} from '../sync/sync-fixtures';
-
-const FAILED_PASS = {apps: [createAppResult('Netflix', 'timeout')]};
 
 const errorLines: string[] = [];
 const logger = new PinoLogger('error', {write: line => errorLines.push(line)});
@@ -23,11 +21,9 @@ beforeEach(() => {
   errorLines.length = 0;
 });
 
-/** An operation on a property, and what identifies that property's account and connection. */
-interface PreparedOperation {
+interface DeletionTarget {
   host: {token: string};
   property: {connectionId: string};
-  execute: () => Promise<unknown>;
 }
 
 async function prepareCheckout() {
@@ -77,15 +73,10 @@ async function prepareLateCheckout() {
 
 async function prepareLink() {
   const rental = await createRental(server);
-  const {id: propertyId} = await createProperty(server, rental.host, {
+  const cabin = await createProperty(server, rental.host, {
     connectionId: rental.property.connectionId,
   });
-  const code = await rental.tv.createLinkCode();
-  const body = {code, propertyId, adminPin: '1234'};
-  return {
-    ...rental,
-    execute: () => rental.requestAsHost('POST', '/link', body),
-  };
+  return {...rental, execute: () => rental.linkTv(rental.tv, cabin)};
 }
 
 async function prepareSetupAlert() {
@@ -133,7 +124,7 @@ async function prepareSync() {
   };
 }
 
-function deleteConnection({host, property}: PreparedOperation) {
+function deleteConnection({host, property}: DeletionTarget) {
   return server.request(
     'DELETE',
     `/connections/${property.connectionId}`,
@@ -141,7 +132,7 @@ function deleteConnection({host, property}: PreparedOperation) {
   );
 }
 
-function deleteAccount({host}: PreparedOperation) {
+function deleteAccount({host}: DeletionTarget) {
   return server.request('DELETE', '/account', host);
 }
 
@@ -168,7 +159,7 @@ describe.each([
     ['a retry request', prepareRetry, 'run_device'],
     ['an override', prepareOverride, 'checkout_override'],
     ['a late checkout', prepareLateCheckout, 'checkout_override'],
-    ['a link', prepareLink, 'link_code'],
+    ['a link', prepareLink, 'device'],
     ['the alert for missing rights', prepareSetupAlert, 'alert'],
     ['a guest mode change on the phone', prepareGuestModeOnPhone, 'alert'],
     ['a guest mode change on the TV', prepareGuestModeOnTv, 'alert'],
@@ -220,21 +211,13 @@ describe.each([
 });
 
 it('keeps the link of a TV that moves to another connection while its former one is deleted', async () => {
-  const {host, property, tv, requestAsHost} = await createRental(server);
+  const {host, property, tv, linkTv} = await createRental(server);
   const cabin = await createProperty(server, host);
-  const code = await tv.createLinkCode();
   const runDevices = await blockWrites(server, 'run_device');
-  const link = requestAsHost('POST', '/link', {
-    code,
-    propertyId: cabin.id,
-    adminPin: '1234',
-  });
+  const link = linkTv(tv, cabin);
   await runDevices.waitForBlockedWrite();
 
-  const deletion = requestAsHost(
-    'DELETE',
-    `/connections/${property.connectionId}`,
-  );
+  const deletion = deleteConnection({host, property});
   await waitForTwoBlockedTransactions();
   await runDevices.releaseLock();
   await Promise.all([link, deletion]);

@@ -1,9 +1,10 @@
 import {expect, it} from 'vitest';
 import {AlertsService} from '../../src/alerts/alerts.service';
-import {openEventStream} from '../support/event-stream';
+import {openDeviceStream} from '../support/event-stream';
 import {createProperty, signInHost} from '../support/factories';
-import {insertDevice, insertRun, insertStay} from '../support/row-factories';
+import {insertRun, insertStay} from '../support/row-factories';
 import {useTestServer} from '../support/test-server';
+import {createTv} from '../support/tv-client';
 
 const server = useTestServer();
 
@@ -11,15 +12,15 @@ async function createAccount() {
   const host = await signInHost(server);
   const property = await createProperty(server, host);
   await insertStay(server, property);
-  const device = await insertDevice(server, property, {roomLabel: 'Loft'});
-  await insertRun(server, property, device);
+  const tv = await createTv(server, property, {roomLabel: 'Loft'});
+  await insertRun(server, property, tv);
   await server.app.get(AlertsService).raiseAlert(server.dataSource.manager, {
     hostId: host.id,
     type: 'setupIncomplete',
     dedupeKey: 'key',
     propertyId: property.id,
   });
-  return {host, property, device};
+  return {host, property, tv};
 }
 
 async function listNonEmptyTables() {
@@ -44,22 +45,13 @@ it('leaves nothing but the TV registrations', async () => {
 });
 
 it('tells the TVs that they are unlinked', async () => {
-  const {host, device} = await createAccount();
-  const stream = await openEventStream(
-    server,
-    `/devices/${device.id}/events`,
-    device.token,
-  );
+  const {host, tv} = await createAccount();
+  const stream = await openDeviceStream(server, tv);
 
   await server.request('DELETE', '/account', {token: host.token});
 
   await stream.waitForEvent('scheduleChanged');
-  const schedule = await server.request(
-    'GET',
-    `/devices/${device.id}/schedule`,
-    {token: device.token},
-  );
-  expect(schedule.body).toMatchObject({
+  expect(await tv.getSchedule()).toMatchObject({
     property: null,
     roomLabel: null,
     stays: [],

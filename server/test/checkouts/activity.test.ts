@@ -105,11 +105,7 @@ describe("a run's detail", () => {
     await requestAsHost('DELETE', `/devices/${tv.id}/link`);
     const next = await createRental(server);
 
-    const response = await next.requestAsHost('POST', '/link', {
-      code: await tv.createLinkCode(),
-      propertyId: next.property.id,
-      adminPin: '1234',
-    });
+    const response = await next.linkTv(tv);
 
     expect(response.body).toMatchObject({id: tv.id, lastRun: null});
   });

@@ -1,5 +1,5 @@
 import {describe, expect, it} from 'vitest';
-import {openEventStream} from '../support/event-stream';
+import {openDeviceStream} from '../support/event-stream';
 import {ANA, createRental, createRentalAtCheckout} from '../support/rental';
 import {TEST_START_TIME, useTestServer} from '../support/test-server';
 import {createAppResult} from '../support/tv-client';
@@ -77,11 +77,7 @@ describe('"Sign out now" during a stay (rule 8)', () => {
 describe('"Sign out now" between stays (rule 8)', () => {
   it('requests a full pass', async () => {
     const {tv, listRuns, signOut} = await prepareSignOut();
-    const stream = await openEventStream(
-      server,
-      `/devices/${tv.id}/events`,
-      tv.token,
-    );
+    const stream = await openDeviceStream(server, tv);
 
     await signOut(null);
     await stream.waitForEvent('scheduleChanged');

@@ -214,16 +214,12 @@ describe('a run ends as partial without the result of a TV', () => {
   });
 
   it('that moves to another property', async () => {
-    const {host, tv, secondTv, stay, getRun, requestAsHost} =
+    const {host, tv, secondTv, stay, getRun, linkTv} =
       await createRentalAtCheckout(server);
     const cabin = await createProperty(server, host);
     await tv.uploadResults(stay);
 
-    await requestAsHost('POST', '/link', {
-      code: await secondTv.createLinkCode(),
-      propertyId: cabin.id,
-      adminPin: '1234',
-    });
+    await linkTv(secondTv, cabin);
 
     expect((await getRun(stay.runId)).result).toBe('partial');
   });

@@ -1,8 +1,7 @@
 import {describe, expect, it} from 'vitest';
 import {ANA, createRental, runDueWorkAt} from '../support/rental';
 import {useTestServer} from '../support/test-server';
-
-const SKIPPED = {outcome: 'skipped', apps: [], accounts: null};
+import {SKIPPED_PASS} from '../support/tv-client';
 
 const server = useTestServer();
 
@@ -37,7 +36,7 @@ describe('a result that arrives before the checkout (rule 13)', () => {
     const {tv, bookStay} = await createRental(server);
     const stay = await bookStay();
     server.clock.setNow('2030-06-11T09:59:59Z');
-    await tv.uploadResults(stay, {...SKIPPED, startedAt: ANA.departureAt});
+    await tv.uploadResults(stay, {...SKIPPED_PASS, startedAt: ANA.departureAt});
 
     await runDueWorkAt(server, ANA.departureAt);
 

@@ -7,19 +7,17 @@ import {
   runDueWorkAt,
 } from '../support/rental';
 import {useTestServer} from '../support/test-server';
-import {createAppResult} from '../support/tv-client';
+import {createAppResult, FAILED_PASS} from '../support/tv-client';
 
 const DAY_AFTER_CHECKOUT = '2030-06-12T10:00:00.000Z';
 
 const server = useTestServer();
 
 describe('a partial checkout', () => {
-  const failure = {apps: [createAppResult('Netflix', 'timeout')]};
-
   it('alerts the host without waiting for the other TVs', async () => {
     const {tv, stay, listAlerts} = await createRentalAtCheckout(server);
 
-    await tv.uploadResults(stay, failure);
+    await tv.uploadResults(stay, FAILED_PASS);
 
     expect(await listAlerts()).toMatchObject([
       {type: 'partialCheckout', runId: stay.runId, roomLabels: ['Loft']},
@@ -31,7 +29,7 @@ describe('a partial checkout', () => {
 
     await Promise.all(
       [tv, secondTv, tv, secondTv].map(client =>
-        client.uploadResults(stay, failure),
+        client.uploadResults(stay, FAILED_PASS),
       ),
     );
     await server.runDueJobs();

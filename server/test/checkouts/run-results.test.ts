@@ -9,13 +9,9 @@ import {
   runDueWorkAt,
 } from '../support/rental';
 import {useTestServer} from '../support/test-server';
-import {createAppResult} from '../support/tv-client';
+import {createAppResult, FAILED_PASS, SKIPPED_PASS} from '../support/tv-client';
 
-const NETFLIX_FAILED = {
-  apps: [createAppResult('Netflix', 'timeout'), createAppResult('YouTube')],
-};
-const NETFLIX_RETRIED = {apps: [createAppResult('Netflix')], accounts: null};
-const SKIPPED = {outcome: 'skipped', apps: [], accounts: null};
+const RETRIED_PASS = {apps: [createAppResult('Netflix')], accounts: null};
 
 const server = useTestServer();
 
@@ -48,7 +44,7 @@ describe('results', () => {
   });
 
   it.each([
-    ['an app failed', NETFLIX_FAILED, 1],
+    ['an app failed', FAILED_PASS, 1],
     [
       'an app did not finish',
       {apps: [{...createAppResult('Netflix'), status: 'clearing'}]},
@@ -98,7 +94,7 @@ describe('results', () => {
     const {tv, secondTv, stay, getRun} = await createRentalAtCheckout(server);
     await tv.uploadResults(stay);
 
-    await secondTv.uploadResults(stay, SKIPPED);
+    await secondTv.uploadResults(stay, SKIPPED_PASS);
 
     expect(await getRun(stay.runId)).toMatchObject({
       result: 'ready',
@@ -108,9 +104,9 @@ describe('results', () => {
 
   it('are never replaced by a skipped pass', async () => {
     const {secondTv, stay, getRun} = await createRentalAtCheckout(server);
-    await secondTv.uploadResults(stay, NETFLIX_FAILED);
+    await secondTv.uploadResults(stay, FAILED_PASS);
 
-    await secondTv.uploadResults(stay, SKIPPED);
+    await secondTv.uploadResults(stay, SKIPPED_PASS);
 
     expect((await getRun(stay.runId)).devices[0].result).toBe('partial');
   });
@@ -132,10 +128,10 @@ describe('results', () => {
 describe('a retry (rule 16)', () => {
   it('amends only the items that it lists', async () => {
     const {secondTv, stay, getRun} = await createRentalAtCheckout(server);
-    await secondTv.uploadResults(stay, NETFLIX_FAILED);
+    await secondTv.uploadResults(stay, FAILED_PASS);
     server.clock.advance({minutes: 5});
 
-    await secondTv.uploadResults(stay, NETFLIX_RETRIED);
+    await secondTv.uploadResults(stay, RETRIED_PASS);
 
     expect((await getRun(stay.runId)).devices[0]).toMatchObject({
       result: 'ready',
@@ -147,7 +143,7 @@ describe('a retry (rule 16)', () => {
   it('is not undone by a duplicate of the first upload', async () => {
     const {secondTv, stay, getRun} = await createRentalAtCheckout(server);
     const firstUpload = {
-      ...NETFLIX_FAILED,
+      ...FAILED_PASS,
       accounts: {status: 'failed', error: 'timeout'},
       finishedAt: ANA.departureAt,
     };
@@ -269,7 +265,10 @@ describe('rule 13', () => {
   it('creates no run for a skipped pass', async () => {
     const {tv, listRuns} = await createRental(server);
 
-    const response = await tv.uploadResults({runId: randomUUID()}, SKIPPED);
+    const response = await tv.uploadResults(
+      {runId: randomUUID()},
+      SKIPPED_PASS,
+    );
 
     expect(response.status).toBe(204);
     expect(await listRuns()).toEqual([]);

@@ -1,6 +1,6 @@
 import {pbkdf2Sync, randomUUID} from 'node:crypto';
 import {describe, expect, it} from 'vitest';
-import {openEventStream} from '../support/event-stream';
+import {openDeviceStream} from '../support/event-stream';
 import {createProperty} from '../support/factories';
 import {ANA, createRental, MATEO} from '../support/rental';
 import {useTestServer} from '../support/test-server';
@@ -29,11 +29,7 @@ describe('linking', () => {
 
   it('notifies the TV', async () => {
     const {newTv, linkDevice} = await prepareLink(server);
-    const stream = await openEventStream(
-      server,
-      `/devices/${newTv.id}/events`,
-      newTv.token,
-    );
+    const stream = await openDeviceStream(server, newTv);
 
     await linkDevice();
 

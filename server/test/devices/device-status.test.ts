@@ -110,15 +110,11 @@ describe('missing rights', () => {
   });
 
   it('alert the host who links such a TV', async () => {
-    const {property, listAlerts, requestAsHost} = await createRental(server);
+    const {property, listAlerts, linkTv} = await createRental(server);
     const newTv = await createTv(server, null);
     await newTv.sendHeartbeat(NO_RIGHTS);
 
-    await requestAsHost('POST', '/link', {
-      code: await newTv.createLinkCode(),
-      propertyId: property.id,
-      adminPin: '1234',
-    });
+    await linkTv(newTv);
 
     expect(await listAlerts()).toMatchObject([
       {type: 'setupIncomplete', propertyId: property.id},

@@ -1,24 +1,12 @@
 import {expect, it} from 'vitest';
 import {EventPublisher} from '../../src/events/event-publisher';
-import {openEventStream} from '../support/event-stream';
+import {openDeviceStream, openEventStream} from '../support/event-stream';
 import {createProperty, signInHost} from '../support/factories';
 import {insertDevice} from '../support/row-factories';
-import type {TestInstance} from '../support/test-instance';
 import {useTestServer} from '../support/test-server';
 
 const server = useTestServer();
 const publisher = new EventPublisher();
-
-function openDeviceStream(
-  device: {id: string; token: string},
-  instance: TestInstance = server,
-) {
-  return openEventStream(
-    instance,
-    `/devices/${device.id}/events`,
-    device.token,
-  );
-}
 
 async function dropListenConnection() {
   await server.dataSource.query(
@@ -27,7 +15,10 @@ async function dropListenConnection() {
 }
 
 it('sends a ping when a stream opens', async () => {
-  const stream = await openDeviceStream(await insertDevice(server, null));
+  const stream = await openDeviceStream(
+    server,
+    await insertDevice(server, null),
+  );
 
   expect(await stream.waitForEvent('ping')).toEqual({});
 });
@@ -35,8 +26,8 @@ it('sends a ping when a stream opens', async () => {
 it('reaches the TV of a property on another instance', async () => {
   const property = await createProperty(server, await signInHost(server));
   const stream = await openDeviceStream(
-    await insertDevice(server, property),
     await server.startInstance(),
+    await insertDevice(server, property),
   );
 
   await publisher.publishToPropertyDevices(server.dataSource.manager, [
@@ -91,7 +82,10 @@ it('names no property when several of one host change', async () => {
 });
 
 it('sends a change event after it has replaced a lost LISTEN connection', async () => {
-  const stream = await openDeviceStream(await insertDevice(server, null));
+  const stream = await openDeviceStream(
+    server,
+    await insertDevice(server, null),
+  );
   await dropListenConnection();
 
   await server.runDueWork();
@@ -148,8 +142,8 @@ it('ends the stream of an expired session', async () => {
 
 it('ends its streams when the instance shuts down', async () => {
   const stream = await openDeviceStream(
-    await insertDevice(server, null),
     await server.startInstance(),
+    await insertDevice(server, null),
   );
 
   await server.stopExtraInstances();

@@ -1,12 +1,12 @@
 import {expect, it} from 'vitest';
 import {blockWrites} from '../support/block-writes';
-import {openEventStream} from '../support/event-stream';
+import {openDeviceStream} from '../support/event-stream';
 import {ANA, createRental, createRentalAtCheckout} from '../support/rental';
 import {useTestServer} from '../support/test-server';
+import {FAILED_PASS} from '../support/tv-client';
 import {
   connectProvider,
   EXTENDED_CHECKOUT,
-  FAILED_PASS,
   startProvider,
   terminateConnections,
   waitForMailRecipients,
@@ -39,11 +39,7 @@ async function startProcessBehindProxy(
 it('tells a TV of a change that was published while LISTEN was down', async () => {
   const {tv, bookStay} = await createRental(server);
   const {instance, startOutage, endOutage} = await startProcessBehindProxy();
-  const stream = await openEventStream(
-    instance,
-    `/devices/${tv.id}/events`,
-    tv.token,
-  );
+  const stream = await openDeviceStream(instance, tv);
 
   startOutage();
   const stay = await bookStay();

@@ -3,15 +3,10 @@ import {FakeHostawayServer} from '../booking-sources/fakes/fake-hostaway-server'
 import {signInHost} from '../support/factories';
 import type {TestInstance} from '../support/test-instance';
 import type {TestServer} from '../support/test-server';
-import {createAppResult, createTv} from '../support/tv-client';
+import {createTv} from '../support/tv-client';
 import {PROCESS_APPLICATION_NAME} from './process-instance';
 
 export const EXTENDED_CHECKOUT = '2030-06-12T10:00:00.000Z';
-
-/** The values of an upload that raises an alert. */
-export const FAILED_PASS = {
-  apps: [createAppResult('Netflix', 'timeout'), createAppResult('YouTube')],
-};
 
 /** A Hostaway account with Ana's stay in progress. `environment` points a process at it. */
 export async function startProvider() {

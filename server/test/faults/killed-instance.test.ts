@@ -2,10 +2,10 @@ import {expect, it} from 'vitest';
 import {blockWrites} from '../support/block-writes';
 import {ANA, createRental, createRentalAtCheckout} from '../support/rental';
 import {useTestServer} from '../support/test-server';
+import {FAILED_PASS} from '../support/tv-client';
 import {
   connectProvider,
   EXTENDED_CHECKOUT,
-  FAILED_PASS,
   startProvider,
   waitForMailRecipients,
 } from './fault-fixtures';

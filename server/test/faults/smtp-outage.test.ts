@@ -1,7 +1,8 @@
 import {expect, it} from 'vitest';
 import {createRentalAtCheckout} from '../support/rental';
 import {useTestServer} from '../support/test-server';
-import {FAILED_PASS, listJobs, waitForMailRecipients} from './fault-fixtures';
+import {FAILED_PASS} from '../support/tv-client';
+import {listJobs, waitForMailRecipients} from './fault-fixtures';
 import {startTwoProcesses} from './process-instance';
 import {startTcpProxy} from './tcp-proxy';
 

@@ -3,7 +3,9 @@ import {type AddressInfo, connect, createServer, type Socket} from 'node:net';
 import {pipeline} from 'node:stream';
 import {onTestFinished} from 'vitest';
 
-/** Stands between a server process and PostgreSQL or the SMTP inbox, until the end of the current test. */
+const POSTGRESQL_DEFAULT_PORT = 5432;
+
+/** Proxies a server process's connections to PostgreSQL or the SMTP inbox, until the end of the current test. */
 export async function startTcpProxy(targetUrl: string) {
   const {hostname, port} = new URL(targetUrl);
   const sockets = new Set<Socket>();
@@ -12,10 +14,9 @@ export async function startTcpProxy(targetUrl: string) {
   let refusedCount = 0;
 
   function forwardSocket(socket: Socket) {
-    // A URL of the inbox always has a port.
     const target = connect({
       host: hostname,
-      port: Number(port || 5432),
+      port: Number(port || POSTGRESQL_DEFAULT_PORT),
       noDelay: true,
     });
     pipeline(socket, target, socket, () => {});

@@ -2,14 +2,13 @@ import {randomUUID} from 'node:crypto';
 import {expect, it} from 'vitest';
 import {Session} from '../../src/auth/session.entity';
 import {CheckoutOverride} from '../../src/reservations/checkout-override.entity';
-import {openEventStream} from '../support/event-stream';
+import {openDeviceStream} from '../support/event-stream';
 import {ANA, createRental, createRentalAtCheckout} from '../support/rental';
 import {useTestServer} from '../support/test-server';
-import {createTv} from '../support/tv-client';
+import {createTv, FAILED_PASS} from '../support/tv-client';
 import {
   connectProvider,
   EXTENDED_CHECKOUT,
-  FAILED_PASS,
   startProvider,
   waitForMailRecipients,
 } from './fault-fixtures';
@@ -33,11 +32,7 @@ it("delivers one instance's webhook to a TV on the other", async () => {
   const [first, second] = await startTwoProcesses(server, environment);
   const account = await connectProvider(server, first, provider);
   const tv = account.tv.connectTo(second);
-  const stream = await openEventStream(
-    second,
-    `/devices/${tv.id}/events`,
-    tv.token,
-  );
+  const stream = await openDeviceStream(second, tv);
 
   account.extendStay();
   await account.sendWebhook(first);

@@ -1,9 +1,10 @@
 import {expect, it} from 'vitest';
 import {Property} from '../../src/properties/property.entity';
-import {openEventStream} from '../support/event-stream';
+import {openDeviceStream} from '../support/event-stream';
 import {createProperty, signInHost} from '../support/factories';
 import {insertDevice, insertStay} from '../support/row-factories';
 import {useTestServer} from '../support/test-server';
+import {createTv} from '../support/tv-client';
 
 const WIFI = {ssid: 'Harbour;Guest', password: ' sea "breeze" '};
 
@@ -25,12 +26,8 @@ async function createGuestScreen() {
 it('passes the settings to the TV', async () => {
   const {property, updateScreen} = await createGuestScreen();
   await insertStay(server, property);
-  const device = await insertDevice(server, property);
-  const stream = await openEventStream(
-    server,
-    `/devices/${device.id}/events`,
-    device.token,
-  );
+  const tv = await createTv(server, property);
+  const stream = await openDeviceStream(server, tv);
   const settings = {
     language: 'de',
     clockFormat: '12h',
@@ -42,12 +39,7 @@ it('passes the settings to the TV', async () => {
   await updateScreen(settings);
 
   await stream.waitForEvent('scheduleChanged');
-  const schedule = await server.request(
-    'GET',
-    `/devices/${device.id}/schedule`,
-    {token: device.token},
-  );
-  expect(schedule.body.property).toMatchObject(settings);
+  expect((await tv.getSchedule()).property).toMatchObject(settings);
 });
 
 it.each([{language: 'fr'}, {}])(

@@ -1,10 +1,10 @@
-import {randomBytes} from 'node:crypto';
 import {expect, it, onTestFinished} from 'vitest';
 import {dropDatabase, recreateEmptyDatabase} from '../../dev/database';
 import {migrateDatabase} from '../../src/database/migrate-database';
+import {createDatabaseName} from '../support/test-server';
 
 it('migrates an empty database from three instances at once', async () => {
-  const databaseName = `afterstay_test_${randomBytes(6).toString('hex')}`;
+  const databaseName = createDatabaseName();
   const databaseUrl = await recreateEmptyDatabase(databaseName);
   onTestFinished(() => dropDatabase(databaseName));
 

@@ -31,7 +31,7 @@ async function getOnlySummary() {
   return (await listProperties()).items[0];
 }
 
-async function createLeavingProperty(
+async function createPropertyWithStay(
   departureAt: string,
   values: Partial<Property>,
 ) {
@@ -43,8 +43,8 @@ async function createLeavingProperty(
 describe('order', () => {
   it('lists problems first, then by next checkout, then those without one', async () => {
     await createProperty(server, host, {name: 'Empty'});
-    await createLeavingProperty('2030-06-14T10:00Z', {name: 'Later'});
-    await createLeavingProperty('2030-06-11T10:00Z', {name: 'Sooner'});
+    await createPropertyWithStay('2030-06-14T10:00Z', {name: 'Later'});
+    await createPropertyWithStay('2030-06-11T10:00Z', {name: 'Sooner'});
     await createProperty(server, host, {name: 'Problem', timeZone: null});
 
     expect(await listNames()).toEqual(['Problem', 'Sooner', 'Later', 'Empty']);
@@ -55,11 +55,11 @@ describe('order', () => {
       groupName: 'Hotel Aurora',
       connectionId: (await createConnection(server, host)).id,
     };
-    await createLeavingProperty('2030-06-11T10:00Z', {
+    await createPropertyWithStay('2030-06-11T10:00Z', {
       ...hotel,
       name: 'Room 1',
     });
-    await createLeavingProperty('2030-06-12T10:00Z', {name: 'Cottage'});
+    await createPropertyWithStay('2030-06-12T10:00Z', {name: 'Cottage'});
     await createProperty(server, host, {...hotel, name: 'Room 10'});
     await createProperty(server, host, {...hotel, name: 'Room 2'});
 
@@ -129,7 +129,7 @@ describe('status', () => {
   });
 
   it('is occupied during a stay, and ready from its checkout', async () => {
-    const property = await createLeavingProperty('2030-06-11T10:00Z', {});
+    const property = await createPropertyWithStay('2030-06-11T10:00Z', {});
     await insertDevice(server, property);
     expect(await getOnlySummary()).toMatchObject({
       status: 'occupied',
@@ -258,10 +258,10 @@ describe('overview', () => {
   });
 
   it('decides "today" in the time zone of each property', async () => {
-    await createLeavingProperty('2030-06-10T23:30Z', {
+    await createPropertyWithStay('2030-06-10T23:30Z', {
       timeZone: 'Europe/Lisbon',
     });
-    await createLeavingProperty('2030-06-10T23:30Z', {
+    await createPropertyWithStay('2030-06-10T23:30Z', {
       timeZone: 'Pacific/Auckland',
     });
 

@@ -1,7 +1,7 @@
 import {describe, expect, it} from 'vitest';
 import {Connection} from '../../src/connections/connection.entity';
 import {Property} from '../../src/properties/property.entity';
-import {openEventStream} from '../support/event-stream';
+import {openDeviceStream} from '../support/event-stream';
 import {
   createConnection,
   createProperty,
@@ -100,11 +100,7 @@ describe('settings', () => {
   it('tells the TVs about a new name', async () => {
     const {property, updateProperty} = await createOccupiedProperty();
     const device = await insertDevice(server, property);
-    const stream = await openEventStream(
-      server,
-      `/devices/${device.id}/events`,
-      device.token,
-    );
+    const stream = await openDeviceStream(server, device);
 
     const {body} = await updateProperty({name: '  Loft '});
 

@@ -7,7 +7,7 @@ import {
   runDueWorkAt,
 } from '../support/rental';
 import {useTestServer} from '../support/test-server';
-import {createAppResult} from '../support/tv-client';
+import {FAILED_PASS, SKIPPED_PASS} from '../support/tv-client';
 
 const server = useTestServer();
 
@@ -35,16 +35,10 @@ describe('a property after its checkout', () => {
     const stay = await bookStay();
     const nextStay = await bookStay(MATEO);
     await runDueWorkAt(server, ANA.departureAt);
-    await tv.uploadResults(stay, {
-      apps: [createAppResult('Netflix', 'timeout')],
-    });
+    await tv.uploadResults(stay, FAILED_PASS);
     await runDueWorkAt(server, MATEO.departureAt);
 
-    await tv.uploadResults(nextStay, {
-      outcome: 'skipped',
-      apps: [],
-      accounts: null,
-    });
+    await tv.uploadResults(nextStay, SKIPPED_PASS);
 
     expect((await getProperty()).problems).toContain('partialCheckout');
   });

@@ -1,5 +1,5 @@
 import {describe, expect, it} from 'vitest';
-import {openEventStream} from '../support/event-stream';
+import {openDeviceStream} from '../support/event-stream';
 import {
   ANA,
   createRental,
@@ -70,11 +70,7 @@ describe('the schedule', () => {
   it('announces a booking change to a TV on another instance', async () => {
     const {tv, bookStay, changeStay} = await createRental(server);
     const stay = await bookStay();
-    const stream = await openEventStream(
-      await server.startInstance(),
-      `/devices/${tv.id}/events`,
-      tv.token,
-    );
+    const stream = await openDeviceStream(await server.startInstance(), tv);
 
     await changeStay(stay, {departureAt: '2030-06-12T10:00:00Z'});
 

@@ -41,3 +41,10 @@ export async function openEventStream(
     },
   };
 }
+
+export function openDeviceStream(
+  server: TestInstance,
+  device: {id: string; token: string},
+) {
+  return openEventStream(server, `/devices/${device.id}/events`, device.token);
+}

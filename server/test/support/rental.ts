@@ -5,7 +5,7 @@ import {Reservation} from '../../src/reservations/reservation.entity';
 import {createProperty, signInHost} from './factories';
 import {insertStay} from './row-factories';
 import type {TestServer} from './test-server';
-import {createTv} from './tv-client';
+import {createTv, type TvClient} from './tv-client';
 
 /** Ana's stay is in progress at the tests' start time; Mateo arrives on the day that she leaves. */
 export const ANA = {
@@ -65,6 +65,12 @@ export async function createRental(
     requestAsHost,
     addTv: (roomLabel: string, values = {}) =>
       createTv(server, property, {roomLabel, ...values}),
+    linkTv: async (linkedTv: TvClient, {id}: {id: string} = property) =>
+      requestAsHost('POST', '/link', {
+        code: await linkedTv.createLinkCode(),
+        propertyId: id,
+        adminPin: '1234',
+      }),
     bookStay: (values: BookingValues = ANA) =>
       insertStay(server, property, toInput(values)),
     changeStay: async ({id}: {id: string}, values: BookingValues) => {

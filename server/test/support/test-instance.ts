@@ -2,7 +2,7 @@ import type {NestFastifyApplication} from '@nestjs/platform-fastify';
 import {DataSource} from 'typeorm';
 import {AppModule, type AppOptions} from '../../src/app.module';
 import {Ticker} from '../../src/clock/ticker';
-import {createApp, startBackgroundWork} from '../../src/create-app';
+import {createApp} from '../../src/create-app';
 import type {PinoLogger} from '../../src/http/pino-logger';
 import {JobQueue} from '../../src/jobs/job-queue';
 
@@ -60,11 +60,7 @@ export class TestInstance {
     await this.app.get(JobQueue).runDueJobs();
   }
 
-  async listen(
-    appOptions: AppOptions,
-    hasBackgroundWork = false,
-    logger?: PinoLogger,
-  ) {
+  async listen(appOptions: AppOptions, logger?: PinoLogger) {
     this.app = await createApp(
       AppModule.register(appOptions),
       appOptions.settings,
@@ -72,8 +68,5 @@ export class TestInstance {
     );
     await this.app.listen(0, '127.0.0.1');
     this.url = await this.app.getUrl();
-    if (hasBackgroundWork) {
-      startBackgroundWork(this.app);
-    }
   }
 }

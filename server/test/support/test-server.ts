@@ -16,26 +16,23 @@ interface TestServerOptions {
   bookingSources?: AppOptions['bookingSources'];
   /** Overrides of the settings, by variable name. */
   environment?: Record<string, string>;
-  /** Starts the ticker and the job runner; otherwise a test calls `runDueWork`. */
-  hasBackgroundWork?: boolean;
   logger?: PinoLogger;
 }
 
-/** An instance with its own database, clock and SMTP inbox. */
+export function createDatabaseName() {
+  return `afterstay_test_${randomBytes(6).toString('hex')}`;
+}
+
+/** An instance with its own database, clock and SMTP inbox. It runs background work only in `runDueWork`. */
 export class TestServer extends TestInstance {
   readonly clock = new FakeClock();
   readonly inbox = new MailInbox();
   appOptions!: AppOptions;
 
-  private readonly databaseName = `afterstay_test_${randomBytes(6).toString('hex')}`;
+  private readonly databaseName = createDatabaseName();
   private extraInstances: TestInstance[] = [];
 
-  async start({
-    bookingSources = [],
-    environment,
-    hasBackgroundWork,
-    logger,
-  }: TestServerOptions) {
+  async start({bookingSources = [], environment, logger}: TestServerOptions) {
     await this.inbox.start();
     const settings = parseSettings({
       DATABASE_URL: await recreateDatabase(this.databaseName),
@@ -49,7 +46,7 @@ export class TestServer extends TestInstance {
       ...environment,
     });
     this.appOptions = {settings, clock: this.clock, bookingSources};
-    await this.listen(this.appOptions, hasBackgroundWork, logger);
+    await this.listen(this.appOptions, logger);
   }
 
   /** Starts another instance on the same database, until the end of the current test. */

@@ -14,6 +14,13 @@ export function createAppResult(label: string, error: string | null = null) {
   };
 }
 
+/** The values of an upload that raises an alert. */
+export const FAILED_PASS = {
+  apps: [createAppResult('Netflix', 'timeout'), createAppResult('YouTube')],
+};
+
+export const SKIPPED_PASS = {outcome: 'skipped', apps: [], accounts: null};
+
 /** Makes a TV's requests. The values default to those of a healthy TV at the server's time. */
 export class TvClient {
   constructor(
