@@ -75,12 +75,19 @@ describe('"Sign out now" during a stay (rule 8)', () => {
 });
 
 describe('"Sign out now" between stays (rule 8)', () => {
-  it('requests a full pass', async () => {
-    const {tv, listRuns, signOut} = await prepareSignOut();
+  it('notifies the TV', async () => {
+    const {tv, signOut} = await prepareSignOut();
     const stream = await openDeviceStream(server, tv);
 
     await signOut(null);
-    await stream.waitForEvent('scheduleChanged');
+
+    expect(await stream.waitForEvent('scheduleChanged')).toEqual({});
+  });
+
+  it('requests a full pass', async () => {
+    const {tv, listRuns, signOut} = await prepareSignOut();
+
+    await signOut(null);
 
     const [run] = await listRuns();
     expect(run).toMatchObject({trigger: 'host', result: 'running'});

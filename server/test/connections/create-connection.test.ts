@@ -38,7 +38,7 @@ describe('GET /providers', () => {
 });
 
 describe('POST /connections/test', () => {
-  it('counts the properties and the stays that have not ended, and stores nothing', async () => {
+  it('counts the properties and the stays that have not ended', async () => {
     source.addAccount('key').stays = [
       STAY,
       createSourceStay('2030-06-01', '2030-06-08', {externalId: 'b'}),
@@ -56,6 +56,13 @@ describe('POST /connections/test', () => {
       propertyCount: 1,
       reservationCount: 1,
     });
+  });
+
+  it('stores no connection', async () => {
+    source.addAccount('key').stays = [STAY];
+
+    await requestAsNewHost('POST', '/connections/test', createInput('key'));
+
     expect(await countConnections()).toBe(0);
   });
 

@@ -188,12 +188,11 @@ describe('rule 15', () => {
     expect((await previewLink()).clearing).toEqual({when: 'now', at: null});
   });
 
-  it('unlinks without a run, and keeps the PIN', async () => {
+  it('unlinks without a run', async () => {
     const {newTv, bookStay, linkDevice, listRuns, requestAsHost} =
       await prepareLink(server);
     const stay = await bookStay();
     await linkDevice();
-    const {adminPinHash} = await newTv.getSchedule();
 
     await requestAsHost('DELETE', `/devices/${newTv.id}/link`);
 
@@ -201,8 +200,22 @@ describe('rule 15', () => {
       property: null,
       activation: null,
       stays: [],
-      adminPinHash,
     });
     expect(await listRuns()).toEqual([]);
+  });
+});
+
+describe('rule 21', () => {
+  it('keeps the PIN of a TV that is unlinked', async () => {
+    const {newTv, linkDevice, requestAsHost} = await prepareLink(server);
+    await linkDevice();
+    const {adminPinHash} = await newTv.getSchedule();
+
+    await requestAsHost('DELETE', `/devices/${newTv.id}/link`);
+
+    expect(await newTv.getSchedule()).toMatchObject({
+      property: null,
+      adminPinHash,
+    });
   });
 });

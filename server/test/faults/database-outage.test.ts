@@ -128,25 +128,34 @@ it('sends later mail after it lost the connection that was recording a job', asy
     .toMatchObject({status: 200});
 });
 
-it('stores nothing of an upload whose connection is terminated, and all of its retry', async () => {
+/** Terminates the database connection of an upload that has stored its results, but not its alert. */
+async function interruptUpload() {
   const rental = await createRentalAtCheckout(server);
   const tv = rental.tv.connectTo(await startProcess(server));
+  const uploadResults = () => tv.uploadResults(rental.stay, FAILED_PASS);
   const alerts = await blockWrites(server, 'alert');
-  const upload = tv.uploadResults(rental.stay, FAILED_PASS);
+  const upload = uploadResults();
   await alerts.waitForBlockedWrite();
-
   await terminateConnections(server);
-
-  expect((await upload).status).toBe(500);
-  expect(await rental.listRuns()).toMatchObject([{reportedDeviceCount: 0}]);
-
+  const response = await upload;
   await alerts.releaseLock();
-  await expect
-    .poll(() => tv.uploadResults(rental.stay, FAILED_PASS))
-    .toMatchObject({status: 204});
+  return {...rental, response, uploadResults};
+}
 
-  expect(await rental.listRuns()).toMatchObject([{reportedDeviceCount: 1}]);
-  expect(await waitForMailRecipients(server)).toEqual([rental.host.email]);
+it('stores nothing of an upload whose connection is terminated', async () => {
+  const {response, listRuns} = await interruptUpload();
+
+  expect(response.status).toBe(500);
+  expect(await listRuns()).toMatchObject([{reportedDeviceCount: 0}]);
+});
+
+it('stores the retry of an upload whose connection was terminated', async () => {
+  const {host, listRuns, uploadResults} = await interruptUpload();
+
+  await expect.poll(uploadResults).toMatchObject({status: 204});
+
+  expect(await listRuns()).toMatchObject([{reportedDeviceCount: 1}]);
+  expect(await waitForMailRecipients(server)).toEqual([host.email]);
 });
 
 it('repeats a sync whose connection is terminated', async () => {

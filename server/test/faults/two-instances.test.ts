@@ -16,6 +16,10 @@ import {type ProcessInstance, startTwoProcesses} from './process-instance';
 
 const server = useTestServer();
 
+function setClocks(instances: ProcessInstance[], now: string) {
+  return Promise.all(instances.map(instance => instance.setNow(now)));
+}
+
 /** Sends the request three times to each instance at once, and returns the sorted statuses. */
 async function sendDuplicates(
   instances: ProcessInstance[],
@@ -41,22 +45,26 @@ it("delivers one instance's webhook to a TV on the other", async () => {
   expect(await tv.getStays()).toMatchObject([{checkoutAt: EXTENDED_CHECKOUT}]);
 });
 
-it('starts one run and sends one alert when both instances find silent TVs', async () => {
+it('starts one run when both instances reach a checkout', async () => {
   const rental = await createRental(server);
   await rental.addTv('Bedroom');
   const stay = await rental.bookStay(ANA);
   const instances = await startTwoProcesses(server);
-  const setNow = (now: string) =>
-    Promise.all(instances.map(instance => instance.setNow(now)));
 
-  await setNow(ANA.departureAt);
-  await expect.poll(rental.listRuns).not.toEqual([]);
-  await setNow('2030-06-12T10:00:00Z');
+  await setClocks(instances, ANA.departureAt);
+
+  await expect
+    .poll(rental.listRuns)
+    .toMatchObject([{id: stay.runId, deviceCount: 2}]);
+});
+
+it('sends one alert when both instances find silent TVs', async () => {
+  const rental = await createRentalAtCheckout(server);
+  const instances = await startTwoProcesses(server);
+
+  await setClocks(instances, '2030-06-12T10:00:00Z');
 
   await expect.poll(rental.listAlerts).toMatchObject([{type: 'deviceSilent'}]);
-  expect(await rental.listRuns()).toMatchObject([
-    {id: stay.runId, deviceCount: 2},
-  ]);
   expect(await waitForMailRecipients(server)).toEqual([rental.host.email]);
 });
 

@@ -9,18 +9,21 @@ const ENVIRONMENT = {
   CREDENTIAL_ENCRYPTION_KEY: Buffer.alloc(32).toString('base64'),
 };
 
-it('normalizes the values and applies the defaults', () => {
+it('applies the default of an empty or missing variable', () => {
+  const settings = parseSettings({...ENVIRONMENT, PORT: ''});
+
+  expect(settings).toMatchObject({port: 3000, trustedProxies: []});
+});
+
+it('normalizes the values', () => {
   const settings = parseSettings({
     ...ENVIRONMENT,
-    PORT: '',
     OUTBOUND_ALLOWED_HOSTS: ' Feeds.Example.com, localhost,',
   });
 
   expect(settings).toMatchObject({
-    port: 3000,
     publicUrl: 'https://example.com',
     outboundAllowedHosts: ['feeds.example.com', 'localhost'],
-    trustedProxies: [],
   });
 });
 

@@ -33,7 +33,7 @@ async function getOnlySummary() {
 
 async function createPropertyWithStay(
   departureAt: string,
-  values: Partial<Property>,
+  values: Partial<Property> = {},
 ) {
   const property = await createProperty(server, host, values);
   await insertStay(server, property, {departureAt: new Date(departureAt)});
@@ -128,13 +128,19 @@ describe('status', () => {
     });
   });
 
-  it('is occupied during a stay, and ready from its checkout', async () => {
-    const property = await createPropertyWithStay('2030-06-11T10:00Z', {});
+  it('is occupied during a stay', async () => {
+    const property = await createPropertyWithStay('2030-06-11T10:00Z');
     await insertDevice(server, property);
+
     expect(await getOnlySummary()).toMatchObject({
       status: 'occupied',
       nextCheckoutAt: '2030-06-11T10:00:00.000Z',
     });
+  });
+
+  it('is ready from the checkout', async () => {
+    const property = await createPropertyWithStay('2030-06-11T10:00Z');
+    await insertDevice(server, property);
 
     server.clock.setNow('2030-06-11T10:00Z');
 
@@ -144,32 +150,39 @@ describe('status', () => {
     });
   });
 
-  it('is checkingOut only while the TV that said so is online', async () => {
-    await insertDevice(server, await createProperty(server, host), {
-      state: 'checkingOut',
-    });
-    expect(await getOnlySummary()).toMatchObject({
-      status: 'checkingOut',
-      onlineDeviceCount: 1,
-    });
+  it.each([
+    {minutes: 0, status: 'checkingOut', onlineDeviceCount: 1},
+    {minutes: 4, status: 'ready', onlineDeviceCount: 0},
+  ])(
+    'is $status $minutes minutes after a TV last reported checkingOut',
+    async ({minutes, ...expectedSummary}) => {
+      await insertDevice(server, await createProperty(server, host), {
+        state: 'checkingOut',
+      });
 
-    server.clock.advance({minutes: 4});
+      server.clock.advance({minutes});
 
-    expect(await getOnlySummary()).toMatchObject({
-      status: 'ready',
-      onlineDeviceCount: 0,
-    });
-  });
+      expect(await getOnlySummary()).toMatchObject(expectedSummary);
+    },
+  );
 });
 
 describe('problems', () => {
-  it('has partialCheckout until a later run succeeds', async () => {
+  it('has partialCheckout after a partial run', async () => {
+    const property = await createProperty(server, host);
+    const device = await insertDevice(server, property);
+
+    await insertRun(server, property, device, {result: 'partial'});
+
+    expect((await getOnlySummary()).problems).toEqual(['partialCheckout']);
+  });
+
+  it('has no partialCheckout once a later run succeeds', async () => {
     const property = await createProperty(server, host);
     const device = await insertDevice(server, property);
     await insertRun(server, property, device, {result: 'partial'});
-    expect((await getOnlySummary()).problems).toEqual(['partialCheckout']);
-
     server.clock.advance({hours: 1});
+
     await insertRun(server, property, device, {result: 'ready'});
 
     expect((await getOnlySummary()).problems).toEqual([]);

@@ -97,15 +97,22 @@ describe('settings', () => {
     expect((await loadRow()).hasHostSettings).toBe(expectedValue);
   });
 
+  it('trims a new name', async () => {
+    const {updateProperty} = await createOccupiedProperty();
+
+    const {body} = await updateProperty({name: '  Loft '});
+
+    expect(body.name).toBe('Loft');
+  });
+
   it('tells the TVs about a new name', async () => {
     const {property, updateProperty} = await createOccupiedProperty();
     const device = await insertDevice(server, property);
     const stream = await openDeviceStream(server, device);
 
-    const {body} = await updateProperty({name: '  Loft '});
+    await updateProperty({name: 'Loft'});
 
-    expect(body.name).toBe('Loft');
-    await stream.waitForEvent('scheduleChanged');
+    expect(await stream.waitForEvent('scheduleChanged')).toEqual({});
   });
 
   it("gives a feed's connection the new name, which its alerts show", async () => {

@@ -12,6 +12,14 @@ const EXTENSION = {departureAt: '2030-06-12T10:00:00.000Z'};
 
 const server = useTestServer();
 
+it('marks a stay whose departure moves later as extended', async () => {
+  const {bookStay, changeStay} = await createRental(server);
+
+  const extendedStay = await changeStay(await bookStay(), EXTENSION);
+
+  expect(extendedStay.status).toBe('extended');
+});
+
 describe('rule 13', () => {
   it('reissues the run id when the checkout moves later', async () => {
     const {bookStay, changeStay} = await createRental(server);
@@ -19,7 +27,6 @@ describe('rule 13', () => {
 
     const extendedStay = await changeStay(stay, EXTENSION);
 
-    expect(extendedStay.status).toBe('extended');
     expect(extendedStay.runId).not.toBe(stay.runId);
   });
 
