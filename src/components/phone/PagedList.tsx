@@ -1,6 +1,7 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useNextPageLoader} from '../../hooks/phone/useNextPageLoader';
 import type {PagedQuery} from '../../hooks/phone/usePagedQuery';
 import {useRefreshControl} from '../../hooks/phone/useRefreshControl';
 import type {Theme} from '../../themes/Theme';
@@ -33,6 +34,7 @@ export function PagedList<Row>({
 }: PagedListProps<Row>): ReactElement {
   const styles = useStyles(createStyles);
   const refreshControl = useRefreshControl(onRefresh);
+  const loadNextPage = useNextPageLoader(query);
   const placeholder = rows ? emptyState : <QueryPlaceholder query={query} />;
 
   // FlashList cannot center its empty component.
@@ -62,11 +64,7 @@ export function PagedList<Row>({
             <Spinner style={styles.spinner} />
           ) : null
         }
-        onEndReached={() => {
-          if (query.hasNextPage && !query.isFetching && !query.isError) {
-            void query.fetchNextPage();
-          }
-        }}
+        onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         // A new first row, such as a problem, must come into view.
         maintainVisibleContentPosition={{disabled: true}}

@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {RefreshControl, ScrollView} from 'react-native';
 import type {PropertySummary} from '../../../src/api/generated';
-import {createPhone} from '../../support/createPhone';
+import {createPhone, type Phone} from '../../support/createPhone';
 import {
   buildOverview,
   buildPage,
@@ -124,6 +124,21 @@ describe('with 2,000 properties', () => {
     buildProperty({id: createId(100 + index), name: `Cabin ${index}`}),
   );
 
+  async function scrollToEnd() {
+    fireEvent.scroll(screen.UNSAFE_getByType(ScrollView), {
+      nativeEvent: {
+        contentOffset: {x: 0, y: 9_000},
+        contentSize: {width: 400, height: 10_000},
+        layoutMeasurement: {width: 400, height: 900},
+      },
+    });
+    await advanceTime(500);
+  }
+
+  function listRequestedCursors({server}: Phone) {
+    return server.getRequests('GET /properties').map(({query}) => query.cursor);
+  }
+
   it('requests only the first page', async () => {
     const {server} = await renderPhoneApp(
       createPhoneWithProperties(properties),
@@ -141,22 +156,37 @@ describe('with 2,000 properties', () => {
   });
 
   it('requests the next page near the end of the list', async () => {
-    const {server} = await renderPhoneApp(
-      createPhoneWithProperties(properties),
-    );
+    const phone = await renderPhoneApp(createPhoneWithProperties(properties));
 
-    fireEvent.scroll(screen.UNSAFE_getByType(ScrollView), {
-      nativeEvent: {
-        contentOffset: {x: 0, y: 9_000},
-        contentSize: {width: 400, height: 10_000},
-        layoutMeasurement: {width: 400, height: 900},
-      },
-    });
-    await advanceTime(500);
+    await scrollToEnd();
 
-    expect(
-      server.getRequests('GET /properties').map(({query}) => query.cursor),
-    ).toContain('50');
+    expect(listRequestedCursors(phone)).toContain('50');
+  });
+
+  it('requests the next page when the end is reached during a refetch', async () => {
+    const phone = await renderPhoneApp(createPhoneWithProperties(properties));
+    phone.server.setFault({type: 'delay', delayMs: 2_000}, 'GET /properties');
+    await sendChangeEvent(phone, 'properties');
+
+    await scrollToEnd();
+    await advanceTime(2_000);
+
+    expect(listRequestedCursors(phone)).toContain('50');
+  });
+
+  it('requests the next page again when a change cancels its request', async () => {
+    const phone = await renderPhoneApp(createPhoneWithProperties(properties));
+    phone.server.setFault({type: 'delay', delayMs: 2_000}, 'GET /properties');
+    await scrollToEnd();
+
+    await sendChangeEvent(phone, 'properties');
+    await advanceTime(2_000);
+
+    expect(listRequestedCursors(phone).slice(-3)).toEqual([
+      '50',
+      undefined,
+      '50',
+    ]);
   });
 });
 

@@ -6,6 +6,7 @@ import {QueryPlaceholder} from '../../../components/phone/QueryContent';
 import {SelectField} from '../../../components/phone/SelectField';
 import {SelectSheet} from '../../../components/phone/SelectSheet';
 import {useDebouncedValue} from '../../../hooks/phone/useDebouncedValue';
+import {useNextPageLoader} from '../../../hooks/phone/useNextPageLoader';
 import {usePropertyList} from '../../../hooks/phone/usePropertyQueries';
 import {getPropertyTitle} from '../../../services/phone/DisplayNames';
 import type {LinkTarget} from './useLinkTarget';
@@ -47,6 +48,7 @@ function PropertySheet({
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim()) || undefined;
   const query = usePropertyList({connectionId: target.connection?.id, search});
+  const loadNextPage = useNextPageLoader(query);
   const properties = query.data ?? [];
 
   function renderPlaceholder(): ReactElement | undefined {
@@ -76,11 +78,7 @@ function PropertySheet({
       selectedValue={target.property?.id ?? null}
       search={{text: searchText, onChange: setSearchText}}
       placeholder={renderPlaceholder()}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching) {
-          void query.fetchNextPage();
-        }
-      }}
+      onEndReached={loadNextPage}
       onSelect={propertyId =>
         target.selectProperty(properties.find(({id}) => id === propertyId)!)
       }
