@@ -1,6 +1,6 @@
 import {hashKey, type QueryClient, type QueryKey} from '@tanstack/react-query';
 import {z} from 'zod';
-import {queryKeys} from './QueryKeys';
+import {queryKeys, TOPIC_QUERY_KEYS} from './QueryKeys';
 
 const changeEventSchema = z.object({
   topic: z.enum(['properties', 'connections', 'runs']),
@@ -15,11 +15,7 @@ export class QueryInvalidator {
   constructor(private readonly queryClient: QueryClient) {}
 
   invalidateAll(): void {
-    this.invalidateKeys([
-      queryKeys.properties,
-      queryKeys.connections,
-      queryKeys.runs,
-    ]);
+    this.invalidateKeys(TOPIC_QUERY_KEYS);
   }
 
   /** `data` is the JSON text of a `changed` event. */

@@ -29,3 +29,10 @@ export const queryKeys = {
   runList: ['runs', 'list'],
   run: (runId: string) => ['runs', 'detail', runId],
 } as const;
+
+/** Together they match every query that a change on the server can invalidate. */
+export const TOPIC_QUERY_KEYS = [
+  queryKeys.properties,
+  queryKeys.connections,
+  queryKeys.runs,
+];

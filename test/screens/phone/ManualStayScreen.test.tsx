@@ -1,7 +1,9 @@
 import {screen} from '@testing-library/react-native';
+import {REQUEST_TIMEOUT_MS} from '../../../src/api/ApiClient';
 import {buildProperty, buildStay, STAY_ID} from '../../support/hostFactories';
 import {openPropertyDetail} from '../../support/openPropertyDetail';
 import {
+  advanceTime,
   enterText,
   pickDateTime,
   press,
@@ -88,6 +90,20 @@ describe('adding', () => {
     await press('Save');
 
     expect(screen.getByText(/overlaps these dates/)).toBeOnTheScreen();
+  });
+
+  it('reports a save that fails after the form was closed', async () => {
+    const server = await openNewStay();
+    server.setFault({type: 'delay', delayMs: REQUEST_TIMEOUT_MS}, CREATE_ROUTE);
+    await press('Save');
+
+    await press('Close');
+    await advanceTime(REQUEST_TIMEOUT_MS / 2);
+    await advanceTime(REQUEST_TIMEOUT_MS / 2);
+
+    expect(
+      screen.getByText(/^Your last action failed\. Afterstay can’t be reached/),
+    ).toBeOnTheScreen();
   });
 
   it('first asks for a missing time zone', async () => {

@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {Modal} from 'react-native';
+import {REQUEST_TIMEOUT_MS} from '../../../src/api/ApiClient';
 import {
   buildDevice,
   buildProperty,
@@ -218,6 +219,27 @@ describe('Late checkout', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(
       /The next guest arrives before then/,
     );
+  });
+
+  it('reports a save that fails after its sheet was closed', async () => {
+    const {server} = await openProperty();
+    server.setFault(
+      {type: 'delay', delayMs: REQUEST_TIMEOUT_MS},
+      SET_LATE_CHECKOUT_ROUTE,
+    );
+    await press('Late checkout');
+    await press('Save');
+    await press('Close');
+
+    server.setFault(
+      {type: 'refuse', statusCode: 409, code: 'lateCheckoutOverlaps'},
+      SET_LATE_CHECKOUT_ROUTE,
+    );
+    await advanceTime(REQUEST_TIMEOUT_MS + 1_000);
+
+    expect(
+      screen.getByText(/^Your last action failed\. The next guest arrives/),
+    ).toBeOnTheScreen();
   });
 
   it('is removed after a confirmation', async () => {
