@@ -28,6 +28,8 @@ export function PhoneApp({
   dependencies: PhoneDependencies;
 }): ReactElement {
   const [runtime] = useState(() => createPhoneRuntime(dependencies));
+  // Above the error boundary, whose remount would open the initial link again.
+  const isRestored = useRuntimeLifecycle(runtime);
   return (
     <GestureHandlerRootView style={styles.app}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -36,7 +38,7 @@ export function PhoneApp({
             <QueryClientProvider client={runtime.queryClient}>
               <PhoneThemeProvider>
                 <ErrorBoundary crashReporter={dependencies.crashReporter}>
-                  <SessionGate />
+                  {isRestored ? <SessionGate /> : <GradientBackground />}
                   <ToastHost />
                 </ErrorBoundary>
               </PhoneThemeProvider>
@@ -49,16 +51,8 @@ export function PhoneApp({
 }
 
 function SessionGate(): ReactElement {
-  const runtime = usePhoneRuntime();
-  const isRestored = useRuntimeLifecycle(runtime);
-  const sessionToken = useStore(
-    runtime.sessionStore,
-    state => state.sessionToken,
-  );
-
-  if (!isRestored) {
-    return <GradientBackground />;
-  }
+  const {sessionStore} = usePhoneRuntime();
+  const sessionToken = useStore(sessionStore, state => state.sessionToken);
   return sessionToken === null ? (
     <SignInScreen />
   ) : (
