@@ -5,7 +5,7 @@ import type {EventStreamTransport} from './EventStreamTransport';
 /** The server sends a ping on open and every 25 s. */
 export const OPEN_TIMEOUT_MS = 10_000;
 export const IDLE_TIMEOUT_MS = 60_000;
-/** The transport keeps all text of a connection, so a connection's life bounds its memory. */
+/** The transport keeps all text of a connection, so a connection's lifetime bounds its memory. */
 export const CONNECTION_LIFETIME_MS = 10 * 60_000;
 const MIN_RECONNECT_DELAY_MS = 1_000;
 export const MAX_RECONNECT_DELAY_MS = 30_000;
@@ -28,7 +28,7 @@ export interface EventStreamOptions {
 export class EventStream {
   private connection?: {close(): void};
   private failureCount = 0;
-  private silenceTimer?: ReturnType<typeof setTimeout>;
+  private idleTimer?: ReturnType<typeof setTimeout>;
   private nextConnectionTimer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly options: EventStreamOptions) {}
@@ -40,7 +40,7 @@ export class EventStream {
     let isOpen = false;
     const parser = createParser({
       onEvent: ({event = 'message', data}) => {
-        this.restartSilenceTimer(IDLE_TIMEOUT_MS);
+        this.restartIdleTimer(IDLE_TIMEOUT_MS);
         if (!isOpen) {
           isOpen = true;
           this.failureCount = 0;
@@ -51,7 +51,7 @@ export class EventStream {
         }
       },
     });
-    this.restartSilenceTimer(OPEN_TIMEOUT_MS);
+    this.restartIdleTimer(OPEN_TIMEOUT_MS);
     this.scheduleConnection(CONNECTION_LIFETIME_MS);
     this.connection = transport.open({
       url,
@@ -62,7 +62,7 @@ export class EventStream {
   }
 
   stop(): void {
-    clearTimeout(this.silenceTimer);
+    clearTimeout(this.idleTimer);
     clearTimeout(this.nextConnectionTimer);
     this.connection?.close();
     this.connection = undefined;
@@ -84,9 +84,9 @@ export class EventStream {
     this.options.onClose();
   }
 
-  private restartSilenceTimer(timeoutMs: number): void {
-    clearTimeout(this.silenceTimer);
-    this.silenceTimer = setTimeout(() => this.handleClose(0), timeoutMs);
+  private restartIdleTimer(timeoutMs: number): void {
+    clearTimeout(this.idleTimer);
+    this.idleTimer = setTimeout(() => this.handleClose(0), timeoutMs);
   }
 
   /** The jitter spreads out TVs that lost their connections at the same moment. */

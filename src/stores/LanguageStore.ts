@@ -38,12 +38,12 @@ export function createLanguageStore(
       chosenLanguage: null,
 
       async restoreLanguage() {
-        await applyLanguage(await storedLanguage.read());
+        await applyLanguage(await storedLanguage.readValue());
       },
 
       async chooseLanguage(language) {
         await applyLanguage(language);
-        await storedLanguage.write(language);
+        await storedLanguage.writeValue(language);
       },
     };
   });

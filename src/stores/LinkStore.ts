@@ -41,7 +41,7 @@ export function createLinkStore(dependencies: PhoneDependencies): LinkStore {
     screenLink: null,
 
     async restoreScreenLink() {
-      const stored = await storedLink.read();
+      const stored = await storedLink.readValue();
       if (
         stored &&
         dependencies.getNowMs() - stored.receivedAtMs < SCREEN_LINK_LIFETIME_MS
@@ -55,7 +55,10 @@ export function createLinkStore(dependencies: PhoneDependencies): LinkStore {
       if (link?.type === 'signIn') {
         set({signInToken: link.token});
       } else if (link) {
-        void storedLink.write({link, receivedAtMs: dependencies.getNowMs()});
+        void storedLink.writeValue({
+          link,
+          receivedAtMs: dependencies.getNowMs(),
+        });
         set({screenLink: link});
       }
     },
@@ -65,7 +68,7 @@ export function createLinkStore(dependencies: PhoneDependencies): LinkStore {
     },
 
     clearScreenLink() {
-      void storedLink.write(null);
+      void storedLink.writeValue(null);
       set({screenLink: null});
     },
   }));

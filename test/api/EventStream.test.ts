@@ -89,7 +89,7 @@ test('closes a connection that never opens', async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-test('closes a connection that goes silent', async () => {
+test('closes a connection that stays idle', async () => {
   const {onClose} = await connectStream();
 
   await jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS);

@@ -51,13 +51,13 @@ export function getControlStyle(
   {colors, radii}: Theme,
   state: {isFocused?: boolean; hasError?: boolean},
 ): ViewStyle {
-  const restingColor = state.isFocused
+  const validColor = state.isFocused
     ? colors.tones.accent.text
     : colors.tones.neutral.border;
   return {
     minHeight: CONTROL_HEIGHT_DP,
     backgroundColor: colors.surface.card,
-    borderColor: state.hasError ? colors.tones.error.text : restingColor,
+    borderColor: state.hasError ? colors.tones.error.text : validColor,
     borderWidth: 1.5,
     borderRadius: radii.lg,
   };

@@ -29,7 +29,7 @@ export interface ListRowProps {
   status?: Status;
   /** A pressable row without a status has a chevron by default; null removes it. */
   trailing?: ReactNode;
-  role?: 'button' | 'radio' | 'switch' | 'checkbox';
+  role?: 'button' | 'radio' | 'switch';
   isChecked?: boolean;
   isExpanded?: boolean;
   isDisabled?: boolean;

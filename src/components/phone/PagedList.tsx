@@ -14,7 +14,7 @@ interface PagedListProps<Row> extends Pick<
   'renderItem' | 'keyExtractor' | 'getItemType'
 > {
   query: PagedQuery<unknown>;
-  /** The query's items, or rows derived from them. Each row brings its own bottom margin. */
+  /** The query's items, or rows derived from them. Each row sets its own bottom margin. */
   rows: Row[] | undefined;
   /** Scrolls with the rows, and stays mounted when there are none. */
   header?: ReactNode;

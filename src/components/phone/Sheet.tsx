@@ -12,7 +12,7 @@ import {Overlay} from './Overlay';
 interface SheetProps {
   title: string;
   onClose(): void;
-  /** A stray tap outside the sheet then leaves it open. */
+  /** When true, a press on the backdrop does not close the sheet. */
   hasUnsavedChanges?: boolean;
   /** Fills the height, for children that scroll by themselves. */
   isTall?: boolean;

@@ -50,7 +50,7 @@ export function TextField({
         {...boxProps}
         value={value}
         onChangeText={setValue}
-        // Leaving an empty field is no mistake yet; submitting marks it.
+        // An empty field shows its error on submit, not on blur.
         onBlur={() => value !== '' && setTouched(true)}
         hasError={visibleError !== undefined}
         trailing={

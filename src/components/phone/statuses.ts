@@ -33,7 +33,7 @@ export function getPropertyStatus(
   return getStatus(property.problems[0] ?? property.status, t);
 }
 
-/** Of all that is true of the TV, what the host most needs to know. */
+/** The status with the highest priority among those that apply to `device`. */
 export function getDeviceStatus(device: Device, t: TFunction<'host'>): Status {
   if (!device.guestMode) {
     return getStatus('guestModeOff', t);

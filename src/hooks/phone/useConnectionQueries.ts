@@ -41,7 +41,7 @@ export function useConnectionList(): PagedQuery<Connection> {
 export function useAllConnections(): UseQueryResult<Connection[]> {
   const client = useApiClient();
   return useQuery({
-    queryKey: [...queryKeys.connectionList, 'all'],
+    queryKey: queryKeys.allConnections,
     async queryFn({signal}) {
       const connections: Connection[] = [];
       let cursor: string | undefined;

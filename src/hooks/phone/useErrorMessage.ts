@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {getApiError, isNetworkError} from '../../api/apiErrors';
 
-/** Returns a function that words a failed request for the host, by its error code. */
+/** Returns a function that maps a failed request's error code to a translated message. */
 export function useErrorMessage(): (error: unknown) => string {
   const {t} = useTranslation(['host', 'setup']);
   return error => {

@@ -12,7 +12,7 @@ import {MINUTE_MS} from '../../utils/timeUnits';
 import {usePagedQuery, type PagedQuery} from './usePagedQuery';
 import {useApiClient} from './usePhoneRuntime';
 
-/** No event announces that a TV has gone silent, or that a day has ended. */
+/** No event announces that a TV has stopped sending heartbeats, or that a day has ended. */
 const REFETCH_INTERVAL_MS = MINUTE_MS;
 
 export function usePropertyList(filter: {

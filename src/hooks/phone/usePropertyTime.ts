@@ -8,7 +8,7 @@ import {useDependencies} from './usePhoneRuntime';
 export interface PropertyTime extends TimeFormatter {
   /** Advances each minute. */
   nowMs: number;
-  /** `Lisbon time`, or null when the property's clocks read the same as the phone's. */
+  /** `Lisbon time`, or null when the property has the phone's UTC offset. */
   zoneNote: string | null;
   /** `Today 11:00`, from an ISO instant. */
   formatInstant(instant: string): string;

@@ -2,7 +2,7 @@ import {focusManager, onlineManager} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {
-  dropHostData,
+  clearHostData,
   restorePhoneRuntime,
   type PhoneRuntime,
 } from '../../services/phone/PhoneRuntime';
@@ -27,7 +27,7 @@ export function useRuntimeLifecycle(runtime: PhoneRuntime): boolean {
           state.sessionToken === null &&
           previousState.sessionToken !== null
         ) {
-          dropHostData(runtime);
+          clearHostData(runtime);
         }
       }),
       deepLinks.subscribe(receiveUrl),

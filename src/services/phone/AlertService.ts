@@ -56,7 +56,7 @@ async function showUnseenAlerts({
     'shownAlertIds',
     z.array(z.string()),
   );
-  const shownIds = (await storedIds.read()) ?? [];
+  const shownIds = (await storedIds.readValue()) ?? [];
   const unseenAlerts = page.items.filter(
     alert =>
       !shownIds.includes(alert.id) &&
@@ -67,7 +67,7 @@ async function showUnseenAlerts({
   for (const alert of unseenAlerts.reverse()) {
     await dependencies.notifier.showNotification(buildNotification(alert, t));
     shownIds.push(alert.id);
-    await storedIds.write(shownIds.slice(-MAX_STORED_ID_COUNT));
+    await storedIds.writeValue(shownIds.slice(-MAX_STORED_ID_COUNT));
   }
 }
 

@@ -45,8 +45,8 @@ export async function restorePhoneRuntime(
   }
 }
 
-/** Leaves nothing of an ended session for the next person who signs in. */
-export function dropHostData({queryClient, dependencies}: PhoneRuntime): void {
+/** Clears the ended session's cache and notifications, which the next host must not see. */
+export function clearHostData({queryClient, dependencies}: PhoneRuntime): void {
   queryClient.clear();
   dependencies.notifier
     .cancelAllNotifications()

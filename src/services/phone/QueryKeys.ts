@@ -1,8 +1,12 @@
+import type {LinkPreviewRequest} from '../../api/generated';
+
 /** A key starts with the event stream topic that invalidates it, if there is one. */
 export const queryKeys = {
   account: ['account'],
+  cameraPermission: ['cameraPermission'],
   notificationPermission: ['notificationPermission'],
   timeZones: ['timeZones'],
+  linkPreview: (request: LinkPreviewRequest) => ['linkPreview', request],
   providers: (language: string) => ['providers', language],
 
   properties: ['properties'],
@@ -23,6 +27,7 @@ export const queryKeys = {
 
   connections: ['connections'],
   connectionList: ['connections', 'list'],
+  allConnections: ['connections', 'list', 'all'],
   connection: (connectionId: string) => ['connections', 'detail', connectionId],
 
   runs: ['runs'],

@@ -15,7 +15,7 @@ export class StoredValue<Value> {
   ) {}
 
   /** Resolves to null when the value is missing or invalid. */
-  async read(): Promise<Value | null> {
+  async readValue(): Promise<Value | null> {
     try {
       const text = await this.dependencies.storage.getItem(this.key);
       if (text === null) {
@@ -32,7 +32,7 @@ export class StoredValue<Value> {
   }
 
   /** A `value` of null removes the stored one. */
-  async write(value: Value | null): Promise<void> {
+  async writeValue(value: Value | null): Promise<void> {
     const {storage, crashReporter} = this.dependencies;
     try {
       await (value === null

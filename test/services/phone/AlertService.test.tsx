@@ -53,7 +53,7 @@ describe('the background check', () => {
       'Hostaway isn’t syncing',
       `connections/${CONNECTION_ID}`,
     ],
-  ])('words and links the alert %#', async (overrides, title, path) => {
+  ])('builds the title and URL of alert %#', async (overrides, title, path) => {
     const phone = createPhoneWithAlerts([buildAlert(overrides)]);
 
     await checkForAlerts(phone.dependencies);

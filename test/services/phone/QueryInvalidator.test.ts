@@ -56,7 +56,7 @@ it('refetches a property when one of its runs changes', async () => {
   expect(queryFn).toHaveBeenCalledTimes(2);
 });
 
-it('leaves another property alone', async () => {
+it('does not refetch another property', async () => {
   const {queryFn, sendChange} = observeQuery(queryKeys.property('first'));
   await waitForReplies();
 

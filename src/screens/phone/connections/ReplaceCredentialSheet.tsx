@@ -17,7 +17,6 @@ import {
   SOURCE_READ_TIMEOUT_MS,
 } from './credentialForm';
 
-//AUTO
 interface ReplaceCredentialSheetProps {
   title: string;
   connectionId: string;

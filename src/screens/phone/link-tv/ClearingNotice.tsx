@@ -33,7 +33,7 @@ export function ClearingNotice({
   if (!clearing) {
     return null;
   }
-  const moment =
+  const clearingTime =
     clearing.at &&
     joinDetails([time.formatInstant(clearing.at), time.zoneNote]);
   const notice = t(`host:clearing.${clearing.when}`);
@@ -41,7 +41,7 @@ export function ClearingNotice({
     <Banner
       tone={clearing.when === 'now' ? 'warning' : 'accent'}
       icon="broom"
-      message={moment ? `${notice}\n${moment}` : notice}
+      message={clearingTime ? `${notice}\n${clearingTime}` : notice}
     />
   );
 }

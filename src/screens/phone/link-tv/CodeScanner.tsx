@@ -42,7 +42,7 @@ function CameraScanner({
   const {t} = useTranslation(['setup', 'host']);
   const getErrorMessage = useErrorMessage();
   const lookup = useMutation({mutationFn: findDevice});
-  const [isForeignCode, setIsForeignCode] = useState(false);
+  const [isUnrecognizedCode, setIsUnrecognizedCode] = useState(false);
   const lastTextRef = useRef<string | null>(null);
   const startLookup = (code: string): void =>
     lookup.mutate(code, {onSuccess: preview => onDeviceFound(preview)});
@@ -54,7 +54,7 @@ function CameraScanner({
     }
     lastTextRef.current = text;
     const code = parseLinkCode(text);
-    setIsForeignCode(code === null);
+    setIsUnrecognizedCode(code === null);
     if (code) {
       startLookup(code);
     }
@@ -63,13 +63,13 @@ function CameraScanner({
   return (
     <>
       <Viewfinder onScan={handleScan} />
-      {isForeignCode && (
-        <Banner tone="warning" message={t('scan.foreignCode')} />
+      {isUnrecognizedCode && (
+        <Banner tone="warning" message={t('scan.unrecognizedCode')} />
       )}
-      {!isForeignCode && lookup.isPending && (
+      {!isUnrecognizedCode && lookup.isPending && (
         <Banner tone="accent" icon="television" message={t('scan.searching')} />
       )}
-      {!isForeignCode && lookup.isError && (
+      {!isUnrecognizedCode && lookup.isError && (
         <Banner
           tone="error"
           message={getErrorMessage(lookup.error)}

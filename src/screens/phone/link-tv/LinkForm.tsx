@@ -76,7 +76,7 @@ export function LinkForm({
   const problem =
     getLinkCodeProblem(link.error) ?? getLinkCodeProblem(propertyPreview.error);
 
-  // The property is no formik value, so its error is out of date after a selection.
+  // The property is not a formik value, so its error is out of date after a selection.
   const {validateForm} = form.formik;
   useEffect(() => {
     void validateForm();

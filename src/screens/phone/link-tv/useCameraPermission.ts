@@ -2,6 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useDependencies} from '../../../hooks/phone/usePhoneRuntime';
 import type {QrScanner} from '../../../native/phone/QrScanner';
+import {queryKeys} from '../../../services/phone/QueryKeys';
 
 interface CameraPermission {
   /** Undefined until the host answers. */
@@ -14,7 +15,7 @@ export function useCameraPermission(): CameraPermission {
   const {qrScanner, openAppSettings} = useDependencies();
   const [isInSettings, setIsInSettings] = useState(false);
   const {data, isError} = useQuery({
-    queryKey: ['cameraPermission'],
+    queryKey: queryKeys.cameraPermission,
     networkMode: 'always',
     gcTime: 0,
     // Android's permission prompt itself backgrounds the app, so a request on every return would loop.

@@ -5,6 +5,7 @@ import {
   type LinkPreviewRequest,
 } from '../../../api/generated';
 import {useApiClient} from '../../../hooks/phone/usePhoneRuntime';
+import {queryKeys} from '../../../services/phone/QueryKeys';
 
 /** The TV that shows `request.code`. It is loaded once, because link attempts are rate limited. */
 export function useLinkPreview(
@@ -12,7 +13,7 @@ export function useLinkPreview(
 ): UseQueryResult<LinkPreview> {
   const client = useApiClient();
   return useQuery({
-    queryKey: ['linkPreview', request],
+    queryKey: queryKeys.linkPreview(request),
     staleTime: Infinity,
     gcTime: 0,
     queryFn: async () => (await previewLink({client, body: request})).data,

@@ -6,7 +6,7 @@ import {Banner, type BannerProps} from '../../../components/phone/Banner';
 import {getStatus} from '../../../components/phone/statuses';
 import type {PhoneNavigation} from '../../../navigation/PhoneRoutes';
 
-/** Explains each problem, with the way to the screen that resolves it. */
+/** Explains each problem, with an action that opens the screen that resolves it. */
 export function ProblemBanners({
   property,
 }: {
