@@ -52,7 +52,7 @@ describe('language', () => {
     expect(screen.getByRole('header', {name: 'Unterkünfte'})).toBeOnTheScreen();
   });
 
-  it('ignores a damaged stored choice', async () => {
+  it('ignores a malformed stored value', async () => {
     const phone = createPhone();
     phone.storage.items.set('language', '{"version":1,"val');
 
@@ -95,13 +95,21 @@ it('does not ask for notifications again at each return to the app', async () =>
 });
 
 describe('signing out', () => {
-  it('ends the session on the server and on the phone', async () => {
-    const {server, secureStorage} = await openAccount();
+  it('ends the session on the server', async () => {
+    const {server} = await openAccount();
 
     await press('Sign out');
     await pressInDialog('Sign out');
 
     expect(server.getRequests('DELETE /auth/session')).toHaveLength(1);
+  });
+
+  it('removes the token from the keychain', async () => {
+    const {secureStorage} = await openAccount();
+
+    await press('Sign out');
+    await pressInDialog('Sign out');
+
     expect(secureStorage.items.has('sessionToken')).toBe(false);
   });
 
@@ -137,13 +145,21 @@ describe('deleting the account', () => {
     expect(server.getRequests('DELETE /account')).toEqual([]);
   });
 
-  it('returns to Sign In', async () => {
+  it('sends the request after the confirmation', async () => {
     const {server} = await openAccount();
 
     await press('Delete account');
     await press('Delete everything');
 
     expect(server.getRequests('DELETE /account')).toHaveLength(1);
+  });
+
+  it('returns to Sign In', async () => {
+    await openAccount();
+
+    await press('Delete account');
+    await press('Delete everything');
+
     expect(
       screen.getByRole('button', {name: 'Send sign-in link'}),
     ).toBeOnTheScreen();

@@ -93,12 +93,17 @@ describe('a run', () => {
     expect(screen.getByText('Netflix')).toBeOnTheScreen();
   });
 
-  it('lists failed apps first', async () => {
+  it('counts the failed apps in the headline', async () => {
     await openRun(buildPartialRun());
 
     expect(
       screen.getByRole('header', {name: '1 app may still be signed in'}),
     ).toBeOnTheScreen();
+  });
+
+  it('lists failed apps first', async () => {
+    await openRun(buildPartialRun());
+
     expect(screen.getAllByText(/^(Hulu|Netflix)$/)[0]).toHaveTextContent(
       'Hulu',
     );
@@ -131,7 +136,7 @@ describe('a run', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says that a silent TV signs out when it is next on', async () => {
+  it('says that a TV without a report signs out when it is next on', async () => {
     await openRun(buildUnreportedRun());
 
     expect(

@@ -161,7 +161,7 @@ describe('guest mode', () => {
 });
 
 describe('unlinking', () => {
-  it('returns to the property without the TV', async () => {
+  it('sends the request after the confirmation', async () => {
     const server = await openDevice();
 
     await press('Unlink TV');
@@ -170,6 +170,14 @@ describe('unlinking', () => {
     expect(server.getRequests(UNLINK_ROUTE)).toMatchObject([
       {params: {id: DEVICE_ID}},
     ]);
+  });
+
+  it('returns to the property without the TV', async () => {
+    await openDevice();
+
+    await press('Unlink TV');
+    await press('Unlink');
+
     expect(
       await screen.findByText('Guests are signed out once a TV is linked.'),
     ).toBeOnTheScreen();

@@ -55,7 +55,7 @@ it('shows a property with its status, TV count and next checkout', async () => {
   ).toBeOnTheScreen();
 });
 
-it('names the zone of a property whose clocks differ from the phone’s', async () => {
+it('names the zone of a property whose UTC offset differs from the phone’s', async () => {
   const property = buildProperty({
     timeZone: 'America/New_York',
     nextCheckoutAt: '2027-01-11T16:00:00.000Z',
@@ -66,7 +66,7 @@ it('names the zone of a property whose clocks differ from the phone’s', async 
   expect(screen.getByText('Tomorrow 11:00 · New York time')).toBeOnTheScreen();
 });
 
-it('shows a problem in place of the status', async () => {
+it('lists a property with a problem under "Needs attention"', async () => {
   await renderPhoneApp(
     createPhoneWithProperties([buildProperty({problems: ['partialCheckout']})]),
   );
@@ -74,6 +74,13 @@ it('shows a problem in place of the status', async () => {
   expect(
     screen.getByRole('header', {name: 'Needs attention'}),
   ).toBeOnTheScreen();
+});
+
+it('shows a problem in place of the status', async () => {
+  await renderPhoneApp(
+    createPhoneWithProperties([buildProperty({problems: ['partialCheckout']})]),
+  );
+
   expect(
     screen.getByRole('button', {name: /^Harbour House, Partial/}),
   ).toBeOnTheScreen();
@@ -226,7 +233,7 @@ describe('updates', () => {
   });
 });
 
-describe('without an answer', () => {
+describe('without a reply', () => {
   it('shows a skeleton while loading', async () => {
     const phone = createPhone();
     phone.server.setFault({type: 'delay', delayMs: 5_000});
@@ -263,13 +270,21 @@ describe('without an answer', () => {
     expect(screen.getByText('Harbour House')).toBeOnTheScreen();
   });
 
-  it('loads by itself when the network returns', async () => {
+  it('says that it is offline when it starts without a network', async () => {
     const phone = createPhoneWithProperties([buildProperty()]);
     phone.networkMonitor.setConnected(false);
+
     await renderPhoneApp(phone);
+
     expect(
       screen.getByRole('header', {name: 'You’re offline'}),
     ).toBeOnTheScreen();
+  });
+
+  it('loads when the network returns', async () => {
+    const phone = createPhoneWithProperties([buildProperty()]);
+    phone.networkMonitor.setConnected(false);
+    await renderPhoneApp(phone);
 
     await act(async () => phone.networkMonitor.setConnected(true));
 

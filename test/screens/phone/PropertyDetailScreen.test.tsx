@@ -71,6 +71,11 @@ it('lists an upcoming stay in the property’s zone', async () => {
   );
 
   expect(screen.getByText('Tomorrow 15:00 – Wed 11:00')).toBeOnTheScreen();
+});
+
+it('names the provider, the last sync and the zone', async () => {
+  await openProperty(buildProperty({timeZone: 'Asia/Tokyo'}));
+
   expect(
     screen.getByText('Hostaway · synced just now · Tokyo time'),
   ).toBeOnTheScreen();
@@ -104,7 +109,7 @@ it('leads from a partial checkout to its result', async () => {
   expect(server.getRequests('GET /runs/:id')[0].params).toEqual({id: RUN_ID});
 });
 
-it('says that a deleted property is gone', async () => {
+it('says that a deleted property no longer exists', async () => {
   const phone = await openProperty();
 
   phone.server.setFault(

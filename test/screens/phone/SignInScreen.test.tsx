@@ -45,6 +45,13 @@ describe('requesting a link', () => {
     expect(server.getRequests('POST /auth/magic')).toMatchObject([
       {body: {email: 'host@example.com'}},
     ]);
+  });
+
+  it('names the address that the link was sent to', async () => {
+    await renderPhoneApp(createSignedOutPhone());
+
+    await requestLink(' host@example.com ');
+
     expect(
       screen.getByText(/We sent a sign-in link to host@example.com/),
     ).toBeOnTheScreen();
