@@ -30,7 +30,9 @@ test('a link opened while signed out continues after sign-in', async ({
   openTv,
 }) => {
   const phone = await openPhone();
-  await phone.openWebLink(await (await openTv()).showLinkCode());
+  const linkUrl = await (await openTv()).showLinkCode();
+  await expect(phone.getButton('Send sign-in link')).toBeVisible();
+  await phone.openWebLink(linkUrl);
   await phone.fill('E-mail', HOST_EMAIL);
   await phone.tap('Send sign-in link');
   await expect.poll(() => server.dev.listMail()).toHaveLength(2);
@@ -74,7 +76,7 @@ test('a late checkout keeps the guest signed in past the booking’s checkout', 
   expect(await tv.listSignIns()).toContain('Netflix');
 });
 
-test('a partial checkout alerts the host by mail and notification', async ({
+test('a partial checkout shows a notification that opens its result', async ({
   server,
   openOccupiedTv,
   openPhoneAtHome,
@@ -83,9 +85,19 @@ test('a partial checkout alerts the host by mail and notification', async ({
   const phone = await openPhoneAtHome();
 
   await server.setClock(CHECKOUT_TIME);
-  await phone.tap(/^Sign-out incomplete at Harbour House/);
+  await phone.pressNotification('Sign-out incomplete at Harbour House');
 
   await expect(phone.getText('1 app may still be signed in')).toBeVisible();
+});
+
+test('a partial checkout sends a mail without the guest’s name', async ({
+  server,
+  openOccupiedTv,
+}) => {
+  await openOccupiedTv('Loft', {failingNames: [HULU_PACKAGE_NAME]});
+
+  await server.setClock(CHECKOUT_TIME);
+
   expect(
     (await server.waitForMail(HOST_EMAIL, /Harbour House/)).text,
   ).not.toContain('Ana');

@@ -55,12 +55,26 @@ export class PhonePage {
     );
   }
 
-  /** Holds a QR code in front of the app's own scanner. */
+  /** Makes the app's own scanner report a QR code with `text`. */
   async scanQrCode(text: string) {
     await this.page.getByTestId('camera').waitFor();
     await this.page.evaluate(
       value => window.phoneControls!.scanner.scanText(value),
       text,
+    );
+  }
+
+  /** Waits for a notification and presses it, also after its banner has closed. */
+  async pressNotification(titlePrefix: string) {
+    const notification = await this.page.waitForFunction(
+      prefix =>
+        window.phoneControls!.notifier.notifications.find(({title}) =>
+          title.startsWith(prefix),
+        ),
+      titlePrefix,
+    );
+    await notification.evaluate(value =>
+      window.phoneControls!.notifier.pressNotification(value!),
     );
   }
 

@@ -1,4 +1,4 @@
-import {useEffect, type ReactElement} from 'react';
+import {useLayoutEffect, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {
   QrCameraProps,
@@ -15,7 +15,7 @@ export class FakeQrScanner implements QrScanner {
     return this.permission;
   }
 
-  /** Holds a QR code with `text` in front of every mounted camera. */
+  /** Makes every mounted camera report a QR code with `text`. */
   scanText(text: string): void {
     this.listeners.forEach(listener => listener(text));
   }
@@ -30,7 +30,8 @@ function FakeCamera({
   onScan,
   style,
 }: QrCameraProps & {listeners: Set<(text: string) => void>}): ReactElement {
-  useEffect(() => {
+  // A test scans as soon as the view exists, which can be before a passive effect runs.
+  useLayoutEffect(() => {
     listeners.add(onScan);
     return () => {
       listeners.delete(onScan);

@@ -47,11 +47,11 @@ const dependencies: PhoneDependencies = {
 window.phoneControls = {
   openUrl: url => deepLinks.openUrl(url),
   scanner: qrScanner,
+  notifier,
   setConnected: isConnected => network.setConnected(isConnected),
   setClockOffset: offsetMs => {
     clockOffsetMs = offsetMs;
   },
-  listNotifications: () => notifier.notifications,
 };
 subscribeToClockOffset(window.phoneControls.setClockOffset);
 
