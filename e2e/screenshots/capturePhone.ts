@@ -7,9 +7,9 @@ const VIEWPORTS = [
 /** Transitions run in JavaScript, which Playwright can neither finish nor observe. */
 const TRANSITION_DURATION_MS = 400;
 
-/** Approximates the system's 130% text size. Icons are text too, and keep their size. */
+/** Approximates the system's 130% text size. Icons and tab labels keep their size, as on a phone. */
 const LARGE_TEXT_CSS =
-  'div[dir=auto]:not([aria-hidden]), h1, input, textarea {zoom: 1.3}';
+  'div[dir=auto]:not([aria-hidden]), h1, input, textarea {zoom: 1.3} [role=tab] div {zoom: 1 !important}';
 
 /** Saves the screen with large text, then in both themes and at both widths. */
 export async function capturePhone({page}: PhonePage, name: string) {

@@ -10,9 +10,8 @@ import {
   createId,
   RUN_ID,
 } from '../../test/support/hostFactories';
+import {LONG_NAME} from './phone-support';
 
-const LONG_NAME =
-  'Sonnige Dachgeschosswohnung mit Meerblick und großer Terrasse im Zentrum';
 const LONG_ROOM_LABEL = 'Schlafzimmer im Obergeschoss, Gartenseite';
 
 const lastRun = {
@@ -45,7 +44,7 @@ export const harbourHouse = buildProperty({
   ],
 });
 
-export const troubledProperty = buildProperty({
+export const propertyWithProblems = buildProperty({
   id: createId(20),
   name: LONG_NAME,
   timeZone: 'Europe/Berlin',
@@ -180,7 +179,7 @@ export const sampleReplies: Record<string, object> = {
   '/runs': buildPage(runs),
   [`/devices/${createId(12)}/guest-mode-preview`]: {when: 'now', at: null},
   ...Object.fromEntries(
-    [...properties, troubledProperty].map(property => [
+    [...properties, propertyWithProblems].map(property => [
       `/properties/${property.id}`,
       property,
     ]),

@@ -2,12 +2,13 @@ import {buildPage, createId} from '../../test/support/hostFactories';
 import {buildConnection} from '../../test/support/setupFactories';
 import {START_TIME, test} from '../support/fixtures';
 import {
+  createStateCapture,
   LOCALES,
   LONG_NAME,
   matchPrefix,
   restartApp,
   setReply,
-} from './phone-setup-support';
+} from './phone-support';
 
 const revokedFeed = buildConnection({
   id: createId(11),
@@ -34,21 +35,27 @@ const failingHotel = buildConnection({
   skippedRecordCount: 2,
 });
 
-for (const {locale, texts, hostTexts, capture} of LOCALES) {
+for (const {locale, texts, hostTexts} of LOCALES) {
+  const captureState = createStateCapture(locale, 'setup-');
+
   test.describe(locale, () => {
     test('a new connection', async ({openPhone, host, hostaway}) => {
       hostaway.addUnit({id: 1, name: 'Harbour House'});
       const phone = await openPhone({sessionToken: host.sessionToken, locale});
       await phone.openTab(hostTexts.tabs.connections);
-      await capture(phone, 'connections-empty', texts.connections.emptyTitle);
+      await captureState(
+        phone,
+        'connections-empty',
+        texts.connections.emptyTitle,
+      );
 
       await phone.tap(hostTexts.properties.connect);
-      await capture(phone, 'add-providers', 'Hostaway');
+      await captureState(phone, 'add-providers', 'Hostaway');
 
       await phone.tap(/iCal/);
-      await capture(phone, 'add-feed', texts.addConnection.title);
+      await captureState(phone, 'add-feed', texts.addConnection.title);
       await phone.tap(hostTexts.actions.save);
-      await capture(phone, 'add-feed-invalid', texts.property.timesHint);
+      await captureState(phone, 'add-feed-invalid', texts.property.timesHint);
 
       await phone.tap(matchPrefix(texts.link.connection));
       await phone.tap('Hostaway');
@@ -58,18 +65,18 @@ for (const {locale, texts, hostTexts, capture} of LOCALES) {
       await accountId.fill(hostaway.credential.accountId);
       await apiKey.fill('wrong');
       await phone.tap(texts.addConnection.test);
-      await capture(phone, 'add-refused', texts.errors.credentialRefused);
+      await captureState(phone, 'add-refused', texts.errors.credentialRefused);
 
       await apiKey.fill(hostaway.credential.clientSecret);
       await phone.tap(texts.addConnection.test);
-      await capture(
+      await captureState(
         phone,
         'add-tested',
         matchPrefix(texts.addConnection.testPassed.split('.')[0]),
       );
 
       await phone.tap(hostTexts.actions.save);
-      await capture(phone, 'connection', texts.connection.syncNow);
+      await captureState(phone, 'connection', texts.connection.syncNow);
     });
 
     test('connections with problems', async ({openPhone, host}) => {
@@ -86,20 +93,20 @@ for (const {locale, texts, hostTexts, capture} of LOCALES) {
       await setReply(phone, `/connections/${revokedFeed.id}`, revokedFeed);
       await setReply(phone, `/connections/${failingHotel.id}`, failingHotel);
       await phone.openTab(hostTexts.tabs.connections);
-      await capture(phone, 'connections', 'Hostaway');
+      await captureState(phone, 'connections', 'Hostaway');
 
       await phone.tap(matchPrefix(LONG_NAME));
-      await capture(phone, 'connection-revoked', texts.connection.syncNow);
+      await captureState(phone, 'connection-revoked', texts.connection.syncNow);
 
       await restartApp(phone, `connections/${failingHotel.id}`);
-      await capture(phone, 'connection-failing', texts.connection.syncNow);
+      await captureState(phone, 'connection-failing', texts.connection.syncNow);
 
       await phone.tap(matchPrefix(texts.replace.title));
-      await capture(phone, 'connection-replace', hostTexts.actions.save);
+      await captureState(phone, 'connection-replace', hostTexts.actions.save);
 
       await phone.tap(hostTexts.actions.close);
       await phone.tap(texts.remove.action);
-      await capture(phone, 'connection-remove', texts.remove.confirm);
+      await captureState(phone, 'connection-remove', texts.remove.confirm);
     });
   });
 }

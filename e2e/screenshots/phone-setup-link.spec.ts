@@ -1,26 +1,33 @@
 import {buildLinkPreview, LINK_CODE} from '../../test/support/setupFactories';
 import {CHECKOUT_TIME, test} from '../support/fixtures';
 import {
+  createStateCapture,
   LOCALES,
   LONG_NAME,
   matchPrefix,
   restartApp,
   setRefusal,
   setReply,
-} from './phone-setup-support';
+} from './phone-support';
 
 const PREVIEW_PATH = '/link/preview';
 const LINK_PATH = `link/${LINK_CODE}`;
 
-for (const {locale, texts, hostTexts, capture} of LOCALES) {
+for (const {locale, texts, hostTexts} of LOCALES) {
+  const captureState = createStateCapture(locale, 'setup-');
+
   test.describe(locale, () => {
     test('the scanner', async ({openPhone, host, home: _home}) => {
       const phone = await openPhone({sessionToken: host.sessionToken, locale});
       await phone.tap(hostTexts.properties.linkTv);
-      await capture(phone, 'scan', texts.scan.title);
+      await captureState(phone, 'scan', texts.scan.title);
 
       await phone.scanQrCode('https://example.com/menu');
-      await capture(phone, 'scan-foreign', texts.scan.foreignCode);
+      await captureState(
+        phone,
+        'scan-unrecognized',
+        texts.scan.unrecognizedCode,
+      );
 
       for (const permission of ['denied', 'unavailable'] as const) {
         await phone.page.reload();
@@ -30,7 +37,7 @@ for (const {locale, texts, hostTexts, capture} of LOCALES) {
           permission,
         );
         await phone.tap(hostTexts.properties.linkTv);
-        await capture(
+        await captureState(
           phone,
           `scan-${permission}`,
           texts.scan[`${permission}Title`],
@@ -42,19 +49,23 @@ for (const {locale, texts, hostTexts, capture} of LOCALES) {
       const phone = await openPhone({sessionToken: host.sessionToken, locale});
       await setReply(phone, PREVIEW_PATH, null);
       await restartApp(phone, LINK_PATH);
-      await capture(phone, 'link-loading', texts.link.title);
+      await captureState(phone, 'link-loading', texts.link.title);
 
       await setRefusal(phone, PREVIEW_PATH, 429, 'rateLimited');
       await restartApp(phone, LINK_PATH);
-      await capture(phone, 'link-error', hostTexts.states.errorTitle);
+      await captureState(phone, 'link-error', hostTexts.states.errorTitle);
 
       await setRefusal(phone, PREVIEW_PATH, 410, 'linkCodeExpired');
       await restartApp(phone, LINK_PATH);
-      await capture(phone, 'link-expired', texts.errors.linkCodeExpired);
+      await captureState(phone, 'link-expired', texts.errors.linkCodeExpired);
 
       await setReply(phone, PREVIEW_PATH, buildLinkPreview());
       await restartApp(phone, LINK_PATH);
-      await capture(phone, 'link-no-connection', texts.link.noConnectionTitle);
+      await captureState(
+        phone,
+        'link-no-connection',
+        texts.link.noConnectionTitle,
+      );
     });
 
     test('the link form', async ({openPhone, host, hostaway}) => {
@@ -71,18 +82,22 @@ for (const {locale, texts, hostTexts, capture} of LOCALES) {
       await restartApp(phone, LINK_PATH);
       const propertyField = matchPrefix(`${texts.link.property}, `);
       await phone.tap(propertyField);
-      await capture(phone, 'link-properties', 'Dune Cottage');
+      await captureState(phone, 'link-properties', 'Dune Cottage');
 
       await phone.page.getByRole('radio', {name: 'Harbour House'}).click();
       await phone.fill(texts.link.roomLabel, 'Loft');
-      await capture(phone, 'link', texts.link.found);
+      await captureState(phone, 'link', texts.link.found);
 
       await setRefusal(phone, '/link', 410, 'linkCodeExpired');
       await phone.tap(texts.link.submit);
-      await capture(phone, 'link-expired-late', texts.errors.linkCodeExpired);
+      await captureState(
+        phone,
+        'link-expired-late',
+        texts.errors.linkCodeExpired,
+      );
 
       await phone.tap(texts.link.scanAgain);
-      await capture(phone, 'link-rescan', texts.scan.title);
+      await captureState(phone, 'link-rescan', texts.scan.title);
 
       await setReply(
         phone,
@@ -96,7 +111,7 @@ for (const {locale, texts, hostTexts, capture} of LOCALES) {
       );
       await restartApp(phone, LINK_PATH);
       await phone.choose(propertyField, LONG_NAME);
-      await capture(phone, 'link-warnings', hostTexts.clearing.now);
+      await captureState(phone, 'link-warnings', hostTexts.clearing.now);
     });
   });
 }

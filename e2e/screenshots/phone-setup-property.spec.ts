@@ -2,11 +2,12 @@ import {createId} from '../../test/support/hostFactories';
 import {buildGuestScreen} from '../../test/support/setupFactories';
 import {test} from '../support/fixtures';
 import {
+  createStateCapture,
   LOCALES,
   matchPrefix,
   restartApp,
   setReply,
-} from './phone-setup-support';
+} from './phone-support';
 import {SUNSET_PHOTO_URI} from './tvPhotos';
 
 const filledGuestScreen = buildGuestScreen({
@@ -22,7 +23,9 @@ const filledGuestScreen = buildGuestScreen({
   })),
 });
 
-for (const {locale, texts, hostTexts, capture} of LOCALES) {
+for (const {locale, texts, hostTexts} of LOCALES) {
+  const captureState = createStateCapture(locale, 'setup-');
+
   test.describe(locale, () => {
     test('property settings', async ({openPhone, host, home}) => {
       const phone = await openPhone({
@@ -31,14 +34,14 @@ for (const {locale, texts, hostTexts, capture} of LOCALES) {
         link: `afterstay://properties/${home.propertyId}`,
       });
       await phone.tap(hostTexts.property.settings);
-      await capture(phone, 'settings', texts.timeZone.label);
+      await captureState(phone, 'settings', texts.timeZone.label);
 
       await phone.tap(matchPrefix(texts.timeZone.label));
-      await capture(phone, 'time-zones', texts.timeZone.phoneZone);
+      await captureState(phone, 'time-zones', texts.timeZone.phoneZone);
 
       await phone.tap(hostTexts.actions.close);
       await phone.setConnected(false);
-      await capture(phone, 'settings-offline', texts.form.offline);
+      await captureState(phone, 'settings-offline', texts.form.offline);
     });
 
     test('the guest screen', async ({openPhone, host, home}) => {
@@ -49,15 +52,23 @@ for (const {locale, texts, hostTexts, capture} of LOCALES) {
         link: `afterstay://${path}`,
       });
       await phone.tap(matchPrefix(hostTexts.property.guestScreen));
-      await capture(phone, 'guest-screen-empty', texts.photo.add);
-      await capture(phone, 'guest-screen-no-apps', texts.apps.emptyMessage);
+      await captureState(phone, 'guest-screen-empty', texts.photo.add);
+      await captureState(
+        phone,
+        'guest-screen-no-apps',
+        texts.apps.emptyMessage,
+      );
 
       await setReply(phone, `/${path}/guest-screen`, filledGuestScreen);
       await restartApp(phone, path);
       await phone.tap(matchPrefix(hostTexts.property.guestScreen));
-      await capture(phone, 'guest-screen', texts.photo.replace);
-      await capture(phone, 'guest-screen-note', texts.guestScreen.noteHint);
-      await capture(phone, 'guest-screen-apps', texts.apps.notCleared);
+      await captureState(phone, 'guest-screen', texts.photo.replace);
+      await captureState(
+        phone,
+        'guest-screen-note',
+        texts.guestScreen.noteHint,
+      );
+      await captureState(phone, 'guest-screen-apps', texts.apps.notCleared);
     });
 
     test('a manual stay', async ({openPhone, host, home}) => {
@@ -68,20 +79,20 @@ for (const {locale, texts, hostTexts, capture} of LOCALES) {
       });
       const arrivalField = matchPrefix(texts.stay.arrivalDate);
       await phone.tap(matchPrefix(hostTexts.property.addStay));
-      await capture(phone, 'stay', texts.stay.guestNameHint);
+      await captureState(phone, 'stay', texts.stay.guestNameHint);
 
       await phone.fill(texts.stay.guestName, 'Mateo');
       await phone.pickDateTime(arrivalField, '2027-01-16');
       await phone.tap(hostTexts.actions.save);
-      await capture(phone, 'stay-overlap', texts.errors.stayOverlaps);
+      await captureState(phone, 'stay-overlap', texts.errors.stayOverlaps);
 
       await phone.pickDateTime(arrivalField, '2027-01-27');
       await phone.tap(hostTexts.actions.save);
       await phone.tap(/^Mateo/);
-      await capture(phone, 'stay-edit', texts.stay.cancel);
+      await captureState(phone, 'stay-edit', texts.stay.cancel);
 
       await phone.tap(texts.stay.cancel);
-      await capture(phone, 'stay-cancel', texts.stay.keep);
+      await captureState(phone, 'stay-cancel', texts.stay.keep);
     });
   });
 }

@@ -1,7 +1,11 @@
 import deHost from '../../src/i18n/locales/de/host.json';
-import de from '../../src/i18n/locales/de/setup.json';
+import deSetup from '../../src/i18n/locales/de/setup.json';
 import enHost from '../../src/i18n/locales/en/host.json';
-import en from '../../src/i18n/locales/en/setup.json';
+import enSetup from '../../src/i18n/locales/en/setup.json';
+import esHost from '../../src/i18n/locales/es/host.json';
+import esSetup from '../../src/i18n/locales/es/setup.json';
+import frHost from '../../src/i18n/locales/fr/host.json';
+import frSetup from '../../src/i18n/locales/fr/setup.json';
 import {expect} from '../support/fixtures';
 import type {PhonePage} from '../support/PhonePage';
 import {capturePhone} from './capturePhone';
@@ -9,19 +13,21 @@ import {capturePhone} from './capturePhone';
 export const LONG_NAME =
   'Sonnige Dachgeschosswohnung mit Meerblick und großer Terrasse im Zentrum';
 
-/** German has the longest texts. */
 export const LOCALES = [
-  {locale: 'en', texts: en, hostTexts: enHost},
-  {locale: 'de', texts: de, hostTexts: deHost},
-].map(entry => ({
-  ...entry,
-  /** Waits for `text`, and scrolls to it, before the capture. */
-  async capture(phone: PhonePage, name: string, text: string | RegExp) {
+  {locale: 'en', texts: enSetup, hostTexts: enHost},
+  {locale: 'de', texts: deSetup, hostTexts: deHost},
+  {locale: 'es', texts: esSetup, hostTexts: esHost},
+  {locale: 'fr', texts: frSetup, hostTexts: frHost},
+];
+
+/** Returns a function that waits for `text`, scrolls to it and captures the screen. */
+export function createStateCapture(locale: string, namePrefix = '') {
+  return async (phone: PhonePage, name: string, text: string | RegExp) => {
     await expect(phone.getText(text)).toBeVisible();
     await phone.getText(text).scrollIntoViewIfNeeded();
-    await capturePhone(phone, `setup-${name}-${entry.locale}`);
-  },
-}));
+    await capturePhone(phone, `${namePrefix}${name}-${locale}`);
+  };
+}
 
 export function matchPrefix(text: string) {
   return new RegExp(`^${text.replace(/[().?]/g, '\\$&')}`);
