@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {Device} from '../../api/generated';
 import type {PropertyTime} from '../../hooks/phone/usePropertyTime';
+import {preventLineBreaks} from '../../services/phone/DisplayNames';
 
 export function describeConnection(
   device: Device,
@@ -22,7 +23,7 @@ export function describeLastRun(
 ): string {
   return lastRun
     ? t(`device.lastRun.${lastRun.result}`, {
-        time: time.formatInlineInstant(lastRun.at),
+        time: preventLineBreaks(time.formatInlineInstant(lastRun.at)),
       })
     : t('device.noRun');
 }

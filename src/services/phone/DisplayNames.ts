@@ -26,3 +26,8 @@ export function joinDetails(
 ): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Replaces the spaces of `text` with no-break spaces. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}

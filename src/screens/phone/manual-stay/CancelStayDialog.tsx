@@ -43,7 +43,7 @@ export function CancelStayDialog({
       }
       message={t(hasStarted ? 'stay.cancelCurrent' : 'stay.cancelUpcoming', {
         property: getPropertyTitle(property),
-        arrival: time.formatInstant(stay.arrivalAt),
+        arrival: time.formatInlineInstant(stay.arrivalAt),
       })}
       confirmLabel={t('stay.cancel')}
       cancelLabel={t('stay.keep')}

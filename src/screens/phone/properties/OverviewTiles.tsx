@@ -72,7 +72,7 @@ function Tile({
 const createStyles = ({colors, spacing}: Theme) =>
   StyleSheet.create({
     tiles: {flexDirection: 'row', gap: spacing.sm},
-    tile: {flexGrow: 1, flexShrink: 1, gap: 2, padding: spacing.md},
+    tile: {flex: 1, gap: 2, padding: spacing.md, paddingRight: spacing.xs},
     warningTile: {
       backgroundColor: colors.tones.warning.fill,
       borderColor: colors.tones.warning.border,

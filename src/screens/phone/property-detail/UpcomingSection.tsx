@@ -8,6 +8,7 @@ import {ListRow} from '../../../components/phone/ListRow';
 import {Section} from '../../../components/phone/Section';
 import type {PropertyTime} from '../../../hooks/phone/usePropertyTime';
 import type {PhoneNavigation} from '../../../navigation/PhoneRoutes';
+import {preventLineBreaks} from '../../../services/phone/DisplayNames';
 import {toLocalDateTime} from '../../../utils/timeFormat';
 import type {PropertySectionProps} from './PropertySectionProps';
 
@@ -47,10 +48,10 @@ export function UpcomingSection({
   );
 }
 
-/** No-break spaces make a long period wrap at its dash. */
+/** A long period wraps only at its dash. */
 function formatPeriod(stay: Reservation, time: PropertyTime): string {
   return [stay.arrivalAt, stay.checkoutAt]
-    .map(instant => time.formatInstant(instant).replace(/ /g, '\u00a0'))
+    .map(instant => preventLineBreaks(time.formatInstant(instant)))
     .join(' – ');
 }
 
