@@ -16,7 +16,7 @@ const SEND_MAIL_TASK = 'sendMail';
 const SMTP_TIMEOUT_MS = 20_000;
 /** The seventh attempt starts after about 11 minutes, while the link is still valid. */
 const SIGN_IN_MAX_ATTEMPTS = 7;
-/** A person is waiting for this mail, so it precedes queued syncs and alerts. */
+/** A person is waiting for this mail, so it precedes other queued mail. */
 const SIGN_IN_PRIORITY = -10;
 
 interface QueuedMail {

@@ -94,12 +94,14 @@ export class ProviderTokensService implements OnModuleInit {
     return rows.length > 0;
   }
 
-  /** Deletes the tokens of credentials that were tested and never saved. */
+  /** Deletes the tokens of credentials that were tested and never saved. It skips those that an account's deletion has locked. */
   private async purgeUnusedTokens(): Promise<void> {
     await this.dataSource.query(
-      `DELETE FROM provider_token token
-       WHERE locked_until < now() - interval '${UNUSED_TOKEN_RETENTION}' AND NOT EXISTS (
-         SELECT FROM connection WHERE host_id = token.host_id AND account_digest = token.account_digest)`,
+      `DELETE FROM provider_token WHERE (host_id, account_digest, key) IN (
+         SELECT host_id, account_digest, key FROM provider_token token
+         WHERE locked_until < now() - interval '${UNUSED_TOKEN_RETENTION}' AND NOT EXISTS (
+           SELECT FROM connection WHERE host_id = token.host_id AND account_digest = token.account_digest)
+         FOR UPDATE SKIP LOCKED)`,
     );
   }
 }

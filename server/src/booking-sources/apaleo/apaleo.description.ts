@@ -8,7 +8,7 @@ export const apaleoDescription: ProviderDescription = {
   credentialHelp: {
     en: 'In Apaleo, open Apps › Connected apps › Add a new app › Add custom app. Select the scopes reservations.read and setup.read, and allow personal information so that guests are greeted by name.',
     es: 'En Apaleo, abre Apps › Connected apps › Add a new app › Add custom app. Selecciona los permisos reservations.read y setup.read, y permite los datos personales para saludar a los huéspedes por su nombre.',
-    fr: 'Dans Apaleo, ouvrez Apps › Connected apps › Add a new app › Add custom app. Sélectionnez les droits reservations.read et setup.read, et autorisez les données personnelles pour accueillir les clients par leur prénom.',
+    fr: 'Dans Apaleo, ouvrez Apps › Connected apps › Add a new app › Add custom app. Sélectionnez les droits reservations.read et setup.read, et autorisez les données personnelles pour accueillir les voyageurs par leur prénom.',
     de: 'Öffnen Sie in Apaleo Apps › Connected apps › Add a new app › Add custom app. Wählen Sie die Scopes reservations.read und setup.read, und erlauben Sie personenbezogene Daten, damit Gäste mit Namen begrüßt werden.',
   },
   fields: OAUTH_CLIENT_FIELDS,
