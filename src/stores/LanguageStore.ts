@@ -4,7 +4,7 @@ import type {Language} from '../api/generated';
 import {zLanguage} from '../api/generated/zod.gen';
 import {resolveLanguage} from '../i18n/languages';
 import type {SharedDependencies} from '../native/SharedDependencies';
-import {StoredValue} from '../services/phone/StoredValue';
+import {OptionalStoredValue} from './OptionalStoredValue';
 
 export interface LanguageState {
   /** Null follows the system language. */
@@ -22,7 +22,11 @@ export function createLanguageStore(
   >,
   translator: i18n,
 ): LanguageStore {
-  const storedLanguage = new StoredValue(dependencies, 'language', zLanguage);
+  const storedLanguage = new OptionalStoredValue(
+    dependencies,
+    'language',
+    zLanguage,
+  );
 
   return createStore<LanguageState>(set => {
     const applyLanguage = async (

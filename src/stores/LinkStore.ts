@@ -6,7 +6,7 @@ import {
   screenLinkSchema,
   type ScreenLink,
 } from '../navigation/AppLink';
-import {StoredValue} from '../services/phone/StoredValue';
+import {OptionalStoredValue} from './OptionalStoredValue';
 import {HOUR_MS} from '../utils/timeUnits';
 
 export const SCREEN_LINK_LIFETIME_MS = HOUR_MS;
@@ -30,7 +30,7 @@ export interface LinkState {
 export type LinkStore = StoreApi<LinkState>;
 
 export function createLinkStore(dependencies: PhoneDependencies): LinkStore {
-  const storedLink = new StoredValue(
+  const storedLink = new OptionalStoredValue(
     dependencies,
     'screenLink',
     storedLinkSchema,

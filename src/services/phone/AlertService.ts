@@ -12,7 +12,7 @@ import {
   restoreHostSession,
   type HostSession,
 } from './HostSession';
-import {StoredValue} from './StoredValue';
+import {OptionalStoredValue} from '../../stores/OptionalStoredValue';
 
 /** Older alerts reached the host by e-mail, and a new phone must not replay them. */
 export const MAX_ALERT_AGE_MS = DAY_MS;
@@ -51,7 +51,7 @@ async function showUnseenAlerts({
     return;
   }
   const {data: page} = await listAlerts({client});
-  const storedIds = new StoredValue(
+  const storedIds = new OptionalStoredValue(
     dependencies,
     'shownAlertIds',
     z.array(z.string()),

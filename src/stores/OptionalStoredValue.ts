@@ -1,30 +1,33 @@
 import {z} from 'zod';
-import type {SharedDependencies} from '../../native/SharedDependencies';
+import type {SharedDependencies} from '../native/SharedDependencies';
+import {StoredValue} from './StoredValue';
 
 const STORAGE_VERSION = 1;
 
 /** A versioned value that the app works without, so a storage failure is reported and not thrown. */
-export class StoredValue<Value> {
+export class OptionalStoredValue<Value> {
+  private readonly stored: StoredValue<{version: number; value: Value}>;
+
   constructor(
     private readonly dependencies: Pick<
       SharedDependencies,
       'storage' | 'crashReporter'
     >,
     private readonly key: string,
-    private readonly schema: z.ZodType<Value>,
-  ) {}
+    schema: z.ZodType<Value>,
+  ) {
+    this.stored = new StoredValue(
+      dependencies.storage,
+      dependencies.crashReporter,
+      key,
+      z.object({version: z.literal(STORAGE_VERSION), value: schema}),
+    );
+  }
 
-  /** Resolves to null when the value is missing or invalid. */
+  /** Resolves to null when the value is missing, invalid or unreadable. */
   async readValue(): Promise<Value | null> {
     try {
-      const text = await this.dependencies.storage.getItem(this.key);
-      if (text === null) {
-        return null;
-      }
-      const {value} = z
-        .object({version: z.literal(STORAGE_VERSION), value: z.unknown()})
-        .parse(JSON.parse(text));
-      return this.schema.parse(value);
+      return (await this.stored.readValue())?.value ?? null;
     } catch (error) {
       this.dependencies.crashReporter.reportError(error, 'storage.read');
       return null;
@@ -37,10 +40,7 @@ export class StoredValue<Value> {
     try {
       await (value === null
         ? storage.removeItem(this.key)
-        : storage.setItem(
-            this.key,
-            JSON.stringify({version: STORAGE_VERSION, value}),
-          ));
+        : this.stored.writeValue({version: STORAGE_VERSION, value}));
     } catch (error) {
       crashReporter.reportError(error, 'storage.write');
     }
