@@ -194,7 +194,10 @@ for (const {locale: language, hostTexts: texts} of LOCALES) {
 
       await phone.tap(texts.device.rename);
       await captureState(phone, 'tv-rename', texts.device.roomLabelHint);
+      await phone.fill(texts.device.roomLabel, 'Studio');
       await phone.tap(texts.actions.close);
+      await captureState(phone, 'tv-rename-discard', texts.unsaved.message);
+      await phone.tap(texts.unsaved.discard);
 
       await phone.tap(new RegExp(texts.device.changePin));
       await captureState(phone, 'tv-pin', texts.device.pinHint);

@@ -49,11 +49,7 @@ export function ConfirmDialog({
   };
 
   return (
-    <Overlay
-      label={title}
-      position="center"
-      onClose={closeUnlessPending}
-      onBackdropPress={closeUnlessPending}>
+    <Overlay label={title} position="center" onClose={closeUnlessPending}>
       <View style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
           <View style={styles.texts}>

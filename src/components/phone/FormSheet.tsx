@@ -1,7 +1,8 @@
 import {FormikProvider, type FormikValues} from 'formik';
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ZodForm} from '../../hooks/phone/useZodForm';
+import {AppText} from '../AppText';
 import {Banner} from './Banner';
 import {Button} from './Button';
 import {Sheet} from './Sheet';
@@ -14,6 +15,7 @@ interface FormSheetProps<Values> {
   children: ReactNode;
 }
 
+/** A sheet with a form and a Save button. It asks before it discards changes. */
 export function FormSheet<Values extends FormikValues>({
   title,
   form,
@@ -21,16 +23,40 @@ export function FormSheet<Values extends FormikValues>({
   children,
 }: FormSheetProps<Values>): ReactElement {
   const {t} = useTranslation('host');
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const {dirty, isSubmitting} = form.formik;
+  const hasUnsavedChanges = dirty && !isSubmitting;
+
+  // A step of this sheet rather than a dialog, so that only one native modal is open.
+  if (isConfirmingDiscard) {
+    const keepEditing = (): void => setIsConfirmingDiscard(false);
+    return (
+      <Sheet title={t('unsaved.title')} onClose={keepEditing}>
+        <AppText tone="neutral">{t('unsaved.message')}</AppText>
+        <Button
+          label={t('unsaved.discard')}
+          variant="danger"
+          onPress={onClose}
+        />
+        <Button
+          label={t('unsaved.keepEditing')}
+          variant="secondary"
+          onPress={keepEditing}
+        />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title={title}
-      hasUnsavedChanges={form.formik.dirty}
-      onClose={onClose}>
+      onClose={
+        hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose
+      }>
       <FormikProvider value={form.formik}>{children}</FormikProvider>
       {form.submitError && <Banner tone="error" message={form.submitError} />}
       <Button
         label={t('actions.save')}
-        isLoading={form.formik.isSubmitting}
+        isLoading={isSubmitting}
         onPress={form.submit}
       />
     </Sheet>

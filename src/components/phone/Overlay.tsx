@@ -7,9 +7,8 @@ import {useStyles} from '../../themes/ThemeContext';
 interface OverlayProps {
   label: string;
   position: 'center' | 'flex-end';
-  /** Called by Android's Back button. */
+  /** Called by Android's Back button, and by a press on the backdrop. */
   onClose(): void;
-  onBackdropPress?(): void;
   children: ReactNode;
 }
 
@@ -18,7 +17,6 @@ export function Overlay({
   label,
   position,
   onClose,
-  onBackdropPress,
   children,
 }: OverlayProps): ReactElement {
   const styles = useStyles(createStyles);
@@ -40,7 +38,7 @@ export function Overlay({
           <View
             style={StyleSheet.absoluteFill}
             onStartShouldSetResponder={() => true}
-            onResponderRelease={onBackdropPress}
+            onResponderRelease={onClose}
           />
           {children}
         </View>

@@ -12,8 +12,6 @@ import {Overlay} from './Overlay';
 interface SheetProps {
   title: string;
   onClose(): void;
-  /** When true, a press on the backdrop does not close the sheet. */
-  hasUnsavedChanges?: boolean;
   /** Fills the height, for children that scroll by themselves. */
   isTall?: boolean;
   children: ReactNode;
@@ -23,7 +21,6 @@ interface SheetProps {
 export function Sheet({
   title,
   onClose,
-  hasUnsavedChanges = false,
   isTall = false,
   children,
 }: SheetProps): ReactElement {
@@ -31,11 +28,7 @@ export function Sheet({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   return (
-    <Overlay
-      label={title}
-      position="flex-end"
-      onClose={onClose}
-      onBackdropPress={hasUnsavedChanges ? undefined : onClose}>
+    <Overlay label={title} position="flex-end" onClose={onClose}>
       <View
         style={[
           styles.sheet,

@@ -78,6 +78,31 @@ describe('renaming', () => {
   });
 });
 
+describe('closing a sheet with a typed label', () => {
+  async function closeEditedSheet() {
+    await openDevice();
+    await press('Rename room');
+    await enterText('Room label', 'Attic');
+    await press('Close');
+  }
+
+  it('keeps the label after "Keep editing"', async () => {
+    await closeEditedSheet();
+
+    await press('Keep editing');
+
+    expect(screen.getByLabelText('Room label')).toHaveDisplayValue('Attic');
+  });
+
+  it('closes the sheet after "Discard"', async () => {
+    await closeEditedSheet();
+
+    await press('Discard');
+
+    expect(screen.queryByRole('button', {name: 'Close'})).toBeNull();
+  });
+});
+
 describe('changing the PIN', () => {
   it('saves the typed PIN', async () => {
     const server = await openDevice();
