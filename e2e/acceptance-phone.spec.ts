@@ -12,16 +12,16 @@ test('check 3: scanning the QR code links the TV with guest mode on', async ({
   const tv = await openTv();
   const linkUrl = await tv.showLinkCode();
 
-  await phone.tap('Link TV');
+  await phone.tapButton('Link TV');
   await phone.scanQrCode(linkUrl);
-  await phone.choose(/^Property, /, /^Harbour House/);
-  await phone.fill('Room label (optional)', 'Loft');
-  await phone.tap('Link');
+  await phone.chooseOption(/^Property, /, /^Harbour House/);
+  await phone.fillField('Room label (optional)', 'Loft');
+  await phone.tapButton('Link');
 
   await expect(tv.getText('Welcome, Ana')).toBeVisible({
     timeout: LINK_TIMEOUT_MS,
   });
-  await phone.tap(/^Loft/);
+  await phone.tapButton(/^Loft/);
   await expect(
     phone.page.getByRole('switch', {name: /^Guest mode/}),
   ).toBeChecked();
@@ -40,7 +40,7 @@ test('check 10: an offline TV signs out, and the phone gets the result after it 
   expect(await tv.listSignIns()).toEqual([]);
   const phone = await openPhone({sessionToken: host.sessionToken});
   await phone.openTab('Activity');
-  await phone.tap(/^Harbour House.*Scheduled checkout/);
+  await phone.tapButton(/^Harbour House.*Scheduled checkout/);
   await expect(phone.getText('Waiting for 1 TV')).toBeVisible();
 
   await tv.setConnected(true);
@@ -59,7 +59,7 @@ test('check 12: a link code older than 10 minutes shows "Code expired"', async (
   const linkUrl = await (await openTv()).showLinkCode();
   await server.setClock('2027-01-16T20:55:00Z');
 
-  await phone.tap('Link TV');
+  await phone.tapButton('Link TV');
   await phone.scanQrCode(linkUrl);
 
   await expect(phone.getText('Code expired, refresh on TV')).toBeVisible();

@@ -24,7 +24,7 @@ test('check 2: the demo keeps every sign-in and ends on the QR code', async ({
   const signIns = await tv.listSignIns();
   const demoShown = tv.expectTransientText('This is a checkout');
 
-  await tv.select('Set up');
+  await tv.selectControl('Set up');
 
   await demoShown;
   await expect(

@@ -8,7 +8,7 @@ const test = baseTest.extend<{tv: TvPage; phone: PhonePage}>({
   /** On the Guest screen settings of the TV's property. */
   phone: async ({tv: _tv, openPhoneAtHome}, provide) => {
     const phone = await openPhoneAtHome();
-    await phone.tap(/^Guest screen/);
+    await phone.tapButton(/^Guest screen/);
     await provide(phone);
   },
 });
@@ -37,7 +37,7 @@ async function restartOffline(tv: TvPage) {
 
 test('a photo becomes the TV’s backdrop, also offline', async ({phone, tv}) => {
   const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.tap('Add photo');
+  await phone.tapButton('Add photo');
   await (await fileChooser).setFiles(createRedPhoto());
   await expect.poll(() => isBackdropRed(tv)).toBe(true);
 
@@ -50,13 +50,13 @@ test('the Wi-Fi shows as a QR code with escaped characters, also offline', async
   phone,
   tv,
 }) => {
-  await phone.fill('Network name', 'Harbour; Guest');
-  await phone.fill('Password', 'sea:view,"27\\');
-  await phone.tap('Save');
+  await phone.fillField('Network name', 'Harbour; Guest');
+  await phone.fillField('Password', 'sea:view,"27\\');
+  await phone.tapButton('Save');
   await expect(tv.getText('Harbour; Guest')).toBeVisible();
 
   await restartOffline(tv);
-  await tv.select(/^Wi-Fi/);
+  await tv.selectControl(/^Wi-Fi/);
 
   expect(await tv.scanQrCode()).toBe(
     'WIFI:T:WPA;S:Harbour\\; Guest;P:sea\\:view\\,\\"27\\\\;;',
@@ -68,8 +68,8 @@ test('the host’s note shows as plain text, also offline', async ({
   tv,
 }) => {
   const note = '<b>Bom dia!</b> The {{bakery}} opens at 7.';
-  await phone.fill('Note for guests', note);
-  await phone.tap('Save');
+  await phone.fillField('Note for guests', note);
+  await phone.tapButton('Save');
   await expect(tv.getText(note)).toBeVisible();
 
   await restartOffline(tv);
@@ -83,7 +83,7 @@ test('a hidden app leaves the grid and is still cleared', async ({
   tv,
 }) => {
   await phone.page.getByRole('switch', {name: /^Netflix/}).click();
-  await phone.tap('Save');
+  await phone.tapButton('Save');
   await expect(tv.getButton('Netflix')).toBeHidden();
 
   await server.setClock(CHECKOUT_TIME);
@@ -93,24 +93,24 @@ test('a hidden app leaves the grid and is still cleared', async ({
 });
 
 test('the TV follows the property’s language', async ({phone, tv}) => {
-  await phone.choose(/^Language/, 'Deutsch');
+  await phone.chooseOption(/^Language/, 'Deutsch');
 
-  await phone.tap('Save');
+  await phone.tapButton('Save');
 
   await expect(tv.getText('Willkommen, Ana')).toBeVisible();
 });
 
 test('the TV follows the property’s clock format', async ({phone, tv}) => {
-  await phone.choose(/^Clock/, /^12-hour/);
+  await phone.chooseOption(/^Clock/, /^12-hour/);
 
-  await phone.tap('Save');
+  await phone.tapButton('Save');
 
   await expect(tv.getText(/11:00 AM/)).toBeVisible();
 });
 
 test('a guest’s language resets at checkout', async ({server, tv}) => {
-  await tv.select(/English/);
-  await tv.select(tv.page.getByLabel('Français'));
+  await tv.selectControl(/English/);
+  await tv.selectControl(tv.page.getByLabel('Français'));
   await expect(tv.getText('Bienvenue, Ana')).toBeVisible();
 
   await server.setClock(CHECKOUT_TIME);
@@ -124,11 +124,11 @@ test('a manual stay is greeted and signed out like a booked one', async ({
   openPhoneAtHome,
 }) => {
   const phone = await openPhoneAtHome();
-  await phone.tap(/^Add a stay/);
-  await phone.fill(/^Guest’s first name/, 'Inês');
+  await phone.tapButton(/^Add a stay/);
+  await phone.fillField(/^Guest’s first name/, 'Inês');
   await phone.pickDateTime(/^Arrival/, '2027-01-18');
   await phone.pickDateTime(/^Departure/, '2027-01-20');
-  await phone.tap('Save');
+  await phone.tapButton('Save');
   await expect(phone.getButton(/^Inês/)).toBeVisible();
   await server.setClock('2027-01-18T15:00:00Z');
   await expect(tv.getText('Welcome, Inês')).toBeVisible();

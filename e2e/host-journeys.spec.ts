@@ -11,14 +11,14 @@ test('a host connects Hostaway from the phone', async ({
   hostaway.addUnit({id: 1, name: 'Harbour House'});
   const phone = await openPhone({sessionToken: host.sessionToken});
   const [accountId, apiKey] = Object.values(hostaway.credential);
-  await phone.tap('Connect a booking system');
-  await phone.tap('Hostaway');
-  await phone.fill('Account ID', accountId);
-  await phone.fill('API key', ` ${apiKey} `);
+  await phone.tapButton('Connect a booking system');
+  await phone.tapButton('Hostaway');
+  await phone.fillField('Account ID', accountId);
+  await phone.fillField('API key', ` ${apiKey} `);
 
-  await phone.tap('Save');
+  await phone.tapButton('Save');
   await expect(phone.getButton('Copy address')).toBeVisible();
-  await phone.tap('Back');
+  await phone.tapButton('Back');
 
   await expect(phone.getButton(/^Harbour House/)).toBeVisible();
 });
@@ -33,8 +33,8 @@ test('a link opened while signed out continues after sign-in', async ({
   const linkUrl = await (await openTv()).showLinkCode();
   await expect(phone.getButton('Send sign-in link')).toBeVisible();
   await phone.openWebLink(linkUrl);
-  await phone.fill('E-mail', HOST_EMAIL);
-  await phone.tap('Send sign-in link');
+  await phone.fillField('E-mail', HOST_EMAIL);
+  await phone.tapButton('Send sign-in link');
   await expect.poll(() => server.dev.listMail()).toHaveLength(2);
 
   await phone.openWebLink((await server.waitForMail(HOST_EMAIL)).links[0]);
@@ -49,8 +49,8 @@ test('"Sign out now" on the phone clears the TV', async ({
   const tv = await openOccupiedTv();
   const phone = await openPhoneAtHome();
 
-  await phone.tap('Sign out now');
-  await phone.tap('Sign out');
+  await phone.tapButton('Sign out now');
+  await phone.tapButton('Sign out');
 
   await expect(tv.getText('Room ready')).toBeVisible();
   expect(await tv.listSignIns()).toEqual([]);
@@ -63,9 +63,9 @@ test('a late checkout keeps the guest signed in past the booking’s checkout', 
 }) => {
   const tv = await openOccupiedTv();
   const phone = await openPhoneAtHome();
-  await phone.tap('Late checkout');
+  await phone.tapButton('Late checkout');
   await phone.pickDateTime(/^Time/, '13:30');
-  await phone.tap('Save');
+  await phone.tapButton('Save');
   await expect(tv.getText(/^Checkout Sun 13:30/)).toBeVisible();
 
   await server.setClock(CHECKOUT_TIME);
@@ -115,9 +115,9 @@ test('"Try again" on the phone finishes a partial checkout', async ({
   await tv.setDeviceState({failingNames: []});
   const phone = await openPhone({sessionToken: host.sessionToken});
   await phone.openTab('Activity');
-  await phone.tap(/^Harbour House.*Scheduled checkout/);
+  await phone.tapButton(/^Harbour House.*Scheduled checkout/);
 
-  await phone.tap('Try again');
+  await phone.tapButton('Try again');
 
   await expect(tv.getText('Room ready')).toBeVisible();
   await expect(phone.getText('Everything is signed out')).toBeVisible();
@@ -132,8 +132,8 @@ test('deleting the account unlinks its TVs', async ({
   const phone = await openPhone({sessionToken: host.sessionToken});
   await phone.openTab('Account');
 
-  await phone.tap('Delete account');
-  await phone.tap('Delete everything');
+  await phone.tapButton('Delete account');
+  await phone.tapButton('Delete everything');
 
   await expect(tv.getButton('Set up')).toBeVisible();
   await expect(phone.getButton('Send sign-in link')).toBeVisible();

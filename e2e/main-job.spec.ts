@@ -5,25 +5,25 @@ import type {TestServer} from './support/TestServer';
 import type {TvPage} from './support/TvPage';
 
 async function signInByMail(phone: PhonePage, server: TestServer) {
-  await phone.fill('E-mail', HOST_EMAIL);
-  await phone.tap('Send sign-in link');
+  await phone.fillField('E-mail', HOST_EMAIL);
+  await phone.tapButton('Send sign-in link');
   await phone.openWebLink((await server.waitForMail(HOST_EMAIL)).links[0]);
 }
 
 async function connectFeed(phone: PhonePage, feedUrl: string) {
-  await phone.tap('Connect a booking system');
-  await phone.tap('Airbnb, Vrbo or iCal');
-  await phone.fill('Calendar link', feedUrl);
-  await phone.fill('Property name', 'Harbour House');
-  await phone.choose(/^Time zone/, /^Lisbon/);
-  await phone.tap('Save');
+  await phone.tapButton('Connect a booking system');
+  await phone.tapButton('Airbnb, Vrbo or iCal');
+  await phone.fillField('Calendar link', feedUrl);
+  await phone.fillField('Property name', 'Harbour House');
+  await phone.chooseOption(/^Time zone/, /^Lisbon/);
+  await phone.tapButton('Save');
   await expect(phone.getText('Harbour House is connected')).toBeVisible();
 }
 
 async function linkTv(phone: PhonePage, tv: TvPage, roomLabel: string) {
   await phone.openWebLink(await tv.showLinkCode());
-  await phone.fill('Room label (optional)', roomLabel);
-  await phone.tap('Link');
+  await phone.fillField('Room label (optional)', roomLabel);
+  await phone.tapButton('Link');
   await expect(tv.getText('Welcome, Ana')).toBeVisible();
 }
 

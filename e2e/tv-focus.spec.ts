@@ -31,27 +31,27 @@ async function expectEveryControlReachable(tv: TvStatePage) {
 }
 
 test('the arrow keys reach every control of Guest Home', async ({tv}) => {
-  await tv.render(guestHomeState);
+  await tv.renderState(guestHomeState);
 
   await expectEveryControlReachable(tv);
 });
 
 test('the arrow keys reach every control of the setup screen', async ({tv}) => {
-  await tv.render(createUnlinkedState());
+  await tv.renderState(createUnlinkedState());
   await tv.openSetup();
 
   await expectEveryControlReachable(tv);
 });
 
 test('the arrow keys reach every control of Admin', async ({tv}) => {
-  await tv.render(guestHomeState);
+  await tv.renderState(guestHomeState);
   await tv.openAdmin();
 
   await expectEveryControlReachable(tv);
 });
 
 test('the footer is two presses below the first of 40 apps', async ({tv}) => {
-  await tv.render(createGuestHomeState({apps: createAppViews(40)}));
+  await tv.renderState(createGuestHomeState({apps: createAppViews(40)}));
 
   await tv.page.keyboard.press('ArrowDown');
   await tv.page.keyboard.press('ArrowDown');
@@ -61,23 +61,23 @@ test('the footer is two presses below the first of 40 apps', async ({tv}) => {
 
 test('the arrow keys reach the first day of a two-week stay', async ({tv}) => {
   const departureAtMs = VIEW_CHECKOUT_MS + 13 * DAY_MS;
-  await tv.render(
+  await tv.renderState(
     createGuestHomeState({
       stay: createStayView({departureAtMs, checkoutAtMs: departureAtMs}),
     }),
   );
-  await tv.select('Check out');
-  await tv.select('Set checkout time');
+  await tv.selectControl('Check out');
+  await tv.selectControl('Set checkout time');
 
   await tv.page.keyboard.press('ArrowLeft');
-  await tv.select(tv.page.getByRole('radio', {name: 'Today'}));
+  await tv.selectControl(tv.page.getByRole('radio', {name: 'Today'}));
 
   await expect(tv.getButton('21:00')).toBeFocused();
 });
 
 test('a dialog keeps the focus in every direction', async ({tv}) => {
-  await tv.render(guestHomeState);
-  await tv.select('Check out');
+  await tv.renderState(guestHomeState);
+  await tv.selectControl('Check out');
 
   for (const key of [
     'ArrowDown',
@@ -103,8 +103,8 @@ for (const [opener, state] of [
   ['Start watching', createRoomReadyState()],
 ] as const) {
   test(`Back returns the focus to "${opener}"`, async ({tv}) => {
-    await tv.render(state);
-    await tv.select(opener);
+    await tv.renderState(state);
+    await tv.selectControl(opener);
     await expect(tv.page.getByRole('dialog')).toBeVisible();
 
     await tv.pressBack();
@@ -114,16 +114,16 @@ for (const [opener, state] of [
 }
 
 test('the focus returns to the first app when Admin closes', async ({tv}) => {
-  await tv.render(guestHomeState);
+  await tv.renderState(guestHomeState);
   await tv.openAdmin();
 
-  await tv.select('Close admin');
+  await tv.selectControl('Close admin');
 
   await expect(tv.getButton('Netflix')).toBeFocused();
 });
 
 test("a phone's camera reads the Wi-Fi card", async ({tv}) => {
-  await tv.render(guestHomeState);
+  await tv.renderState(guestHomeState);
 
   expect(await tv.scanQrCode()).toBe(
     'WIFI:T:WPA;S:Harbour Guest;P:seaview-2027;;',

@@ -69,9 +69,9 @@ test('a checkout time chosen on one TV shows on the other', async ({
     await openOccupiedTv('Bedroom'),
   ];
 
-  await loftTv.select('Check out');
-  await loftTv.select(/^Set checkout time/);
-  await loftTv.select(/^10:30/);
+  await loftTv.selectControl('Check out');
+  await loftTv.selectControl(/^Set checkout time/);
+  await loftTv.selectControl(/^10:30/);
 
   await expect(bedroomTv.getText(/^Checkout Sun 10:30/)).toBeVisible();
 });
@@ -86,8 +86,8 @@ test('"I’m still staying" restores the stay on every TV', async ({
   await loftTv.checkOutNow();
   await expect(bedroomTv.getText('Room ready')).toBeVisible();
 
-  await loftTv.select('Start watching');
-  await loftTv.select(/^I’m still staying/);
+  await loftTv.selectControl('Start watching');
+  await loftTv.selectControl(/^I’m still staying/);
 
   await expect(bedroomTv.getText(/^Checkout Sun 11:00/)).toBeVisible();
 });
@@ -97,7 +97,7 @@ test('a notice shows over the running app 15 minutes before checkout', async ({
   openOccupiedTv,
 }) => {
   const tv = await openOccupiedTv();
-  await tv.select('Netflix');
+  await tv.selectControl('Netflix');
   await expect(
     tv.page.getByRole('application', {name: 'Netflix'}),
   ).toBeVisible();
@@ -156,8 +156,8 @@ test('guest mode switched off on Admin reaches the server', async ({
   await tv.holdBackAndMenu();
   await tv.enterPin(ADMIN_PIN);
 
-  await tv.select(tv.page.getByRole('switch', {name: 'Guest mode'}));
-  await tv.select('Turn off');
+  await tv.selectControl(tv.page.getByRole('switch', {name: 'Guest mode'}));
+  await tv.selectControl('Turn off');
 
   const getDevices = async () =>
     (await getProperty({client: host.client, path: {id: home.propertyId}})).data
@@ -191,10 +191,10 @@ test('"Request setup by e-mail" mails the setup steps', async ({
   const tv = await openTv();
   await tv.openSetup();
 
-  await tv.select('Request setup by e-mail');
+  await tv.selectControl('Request setup by e-mail');
   await tv.moveFocusTo(tv.page.getByRole('textbox', {name: 'E-mail address'}));
   await tv.page.keyboard.type('Owner@Example.com ');
-  await tv.select('Send');
+  await tv.selectControl('Send');
 
   await expect(tv.getText('Check your inbox')).toBeVisible();
   expect((await server.waitForMail('owner@example.com')).text).toContain(

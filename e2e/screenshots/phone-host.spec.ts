@@ -58,12 +58,12 @@ for (const {locale: language, hostTexts: texts} of LOCALES) {
       const phone = await openPhone({locale: language});
       await captureState(phone, 'sign-in', texts.signIn.headline);
 
-      await phone.fill(texts.signIn.email, 'marta@');
-      await phone.tap(texts.signIn.send);
+      await phone.fillField(texts.signIn.email, 'marta@');
+      await phone.tapButton(texts.signIn.send);
       await captureState(phone, 'sign-in-invalid', texts.validation.email);
 
-      await phone.fill(texts.signIn.email, 'marta@example.com');
-      await phone.tap(texts.signIn.send);
+      await phone.fillField(texts.signIn.email, 'marta@example.com');
+      await phone.tapButton(texts.signIn.send);
       await captureState(phone, 'sign-in-sent', texts.signIn.sentTitle);
 
       await phone.page.evaluate(() =>
@@ -141,17 +141,17 @@ for (const {locale: language, hostTexts: texts} of LOCALES) {
       );
       await captureState(phone, 'property', texts.stay.current);
 
-      await phone.tap(texts.signOutNow.action);
+      await phone.tapButton(texts.signOutNow.action);
       await captureState(phone, 'property-sign-out', texts.actions.cancel);
-      await phone.tap(texts.actions.cancel);
+      await phone.tapButton(texts.actions.cancel);
 
-      await phone.tap(texts.lateCheckout.title);
+      await phone.tapButton(texts.lateCheckout.title);
       await captureState(
         phone,
         'property-late-checkout',
         texts.lateCheckout.message,
       );
-      await phone.tap(texts.actions.close);
+      await phone.tapButton(texts.actions.close);
 
       await captureState(
         phone,
@@ -180,7 +180,7 @@ for (const {locale: language, hostTexts: texts} of LOCALES) {
       );
       await captureState(phone, 'property-long', texts.property.devices);
 
-      await phone.tap(texts.problems.openDevice);
+      await phone.tapButton(texts.problems.openDevice);
       await captureState(phone, 'tv-problems', texts.device.droppedUploads);
     });
 
@@ -189,21 +189,21 @@ for (const {locale: language, hostTexts: texts} of LOCALES) {
         language,
         `properties/${harbourHouse.id}`,
       );
-      await phone.tap(/^Loft/);
+      await phone.tapButton(/^Loft/);
       await captureState(phone, 'tv', texts.guestMode.on);
 
-      await phone.tap(texts.device.rename);
+      await phone.tapButton(texts.device.rename);
       await captureState(phone, 'tv-rename', texts.device.roomLabelHint);
-      await phone.fill(texts.device.roomLabel, 'Studio');
-      await phone.tap(texts.actions.close);
+      await phone.fillField(texts.device.roomLabel, 'Studio');
+      await phone.tapButton(texts.actions.close);
       await captureState(phone, 'tv-rename-discard', texts.unsaved.message);
-      await phone.tap(texts.unsaved.discard);
+      await phone.tapButton(texts.unsaved.discard);
 
-      await phone.tap(new RegExp(texts.device.changePin));
+      await phone.tapButton(new RegExp(texts.device.changePin));
       await captureState(phone, 'tv-pin', texts.device.pinHint);
-      await phone.tap(texts.actions.close);
+      await phone.tapButton(texts.actions.close);
 
-      await phone.tap(texts.device.unlink);
+      await phone.tapButton(texts.device.unlink);
       await captureState(phone, 'tv-unlink', texts.actions.cancel);
     });
 
@@ -212,7 +212,7 @@ for (const {locale: language, hostTexts: texts} of LOCALES) {
         language,
         `properties/${harbourHouse.id}`,
       );
-      await phone.tap(/^Terrace/);
+      await phone.tapButton(/^Terrace/);
       await phone.page.getByRole('switch').click();
       await captureState(phone, 'tv-guest-mode', texts.clearing.now);
     });
@@ -240,11 +240,11 @@ for (const {locale: language, hostTexts: texts} of LOCALES) {
       await phone.openTab(texts.tabs.account);
       await captureState(phone, 'account', 'marta@example.com');
 
-      await phone.tap(new RegExp(`^${texts.account.language}`));
+      await phone.tapButton(new RegExp(`^${texts.account.language}`));
       await captureState(phone, 'account-language', 'Deutsch');
-      await phone.tap(texts.actions.close);
+      await phone.tapButton(texts.actions.close);
 
-      await phone.tap(texts.account.delete);
+      await phone.tapButton(texts.account.delete);
       await captureState(phone, 'account-delete', texts.account.deleteTitle);
     });
   });

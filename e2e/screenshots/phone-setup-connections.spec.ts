@@ -49,33 +49,33 @@ for (const {locale, texts, hostTexts} of LOCALES) {
         texts.connections.emptyTitle,
       );
 
-      await phone.tap(hostTexts.properties.connect);
+      await phone.tapButton(hostTexts.properties.connect);
       await captureState(phone, 'add-providers', 'Hostaway');
 
-      await phone.tap(/iCal/);
+      await phone.tapButton(/iCal/);
       await captureState(phone, 'add-feed', texts.addConnection.title);
-      await phone.tap(hostTexts.actions.save);
+      await phone.tapButton(hostTexts.actions.save);
       await captureState(phone, 'add-feed-invalid', texts.property.timesHint);
 
-      await phone.tap(matchPrefix(texts.link.connection));
-      await phone.tap('Hostaway');
+      await phone.tapButton(matchPrefix(texts.link.connection));
+      await phone.tapButton('Hostaway');
       const [accountId, apiKey] = [0, 1].map(index =>
         phone.page.locator('input:visible').nth(index),
       );
       await accountId.fill(hostaway.credential.accountId);
       await apiKey.fill('wrong');
-      await phone.tap(texts.addConnection.test);
+      await phone.tapButton(texts.addConnection.test);
       await captureState(phone, 'add-refused', texts.errors.credentialRefused);
 
       await apiKey.fill(hostaway.credential.clientSecret);
-      await phone.tap(texts.addConnection.test);
+      await phone.tapButton(texts.addConnection.test);
       await captureState(
         phone,
         'add-tested',
         matchPrefix(texts.addConnection.testPassed.split('.')[0]),
       );
 
-      await phone.tap(hostTexts.actions.save);
+      await phone.tapButton(hostTexts.actions.save);
       await captureState(phone, 'connection', texts.connection.syncNow);
     });
 
@@ -95,17 +95,17 @@ for (const {locale, texts, hostTexts} of LOCALES) {
       await phone.openTab(hostTexts.tabs.connections);
       await captureState(phone, 'connections', 'Hostaway');
 
-      await phone.tap(matchPrefix(LONG_NAME));
+      await phone.tapButton(matchPrefix(LONG_NAME));
       await captureState(phone, 'connection-revoked', texts.connection.syncNow);
 
       await restartApp(phone, `connections/${failingHotel.id}`);
       await captureState(phone, 'connection-failing', texts.connection.syncNow);
 
-      await phone.tap(matchPrefix(texts.replace.title));
+      await phone.tapButton(matchPrefix(texts.replace.title));
       await captureState(phone, 'connection-replace', hostTexts.actions.save);
 
-      await phone.tap(hostTexts.actions.close);
-      await phone.tap(texts.remove.action);
+      await phone.tapButton(hostTexts.actions.close);
+      await phone.tapButton(texts.remove.action);
       await captureState(phone, 'connection-remove', texts.remove.confirm);
     });
   });

@@ -19,7 +19,7 @@ for (const {locale, texts, hostTexts} of LOCALES) {
   test.describe(locale, () => {
     test('the scanner', async ({openPhone, host, home: _home}) => {
       const phone = await openPhone({sessionToken: host.sessionToken, locale});
-      await phone.tap(hostTexts.properties.linkTv);
+      await phone.tapButton(hostTexts.properties.linkTv);
       await captureState(phone, 'scan', texts.scan.title);
 
       await phone.scanQrCode('https://example.com/menu');
@@ -36,7 +36,7 @@ for (const {locale, texts, hostTexts} of LOCALES) {
           value => (window.phoneControls!.scanner.permission = value),
           permission,
         );
-        await phone.tap(hostTexts.properties.linkTv);
+        await phone.tapButton(hostTexts.properties.linkTv);
         await captureState(
           phone,
           `scan-${permission}`,
@@ -81,22 +81,22 @@ for (const {locale, texts, hostTexts} of LOCALES) {
       );
       await restartApp(phone, LINK_PATH);
       const propertyField = matchPrefix(`${texts.link.property}, `);
-      await phone.tap(propertyField);
+      await phone.tapButton(propertyField);
       await captureState(phone, 'link-properties', 'Dune Cottage');
 
       await phone.page.getByRole('radio', {name: 'Harbour House'}).click();
-      await phone.fill(texts.link.roomLabel, 'Loft');
+      await phone.fillField(texts.link.roomLabel, 'Loft');
       await captureState(phone, 'link', texts.link.found);
 
       await setRefusal(phone, '/link', 410, 'linkCodeExpired');
-      await phone.tap(texts.link.submit);
+      await phone.tapButton(texts.link.submit);
       await captureState(
         phone,
         'link-expired-late',
         texts.errors.linkCodeExpired,
       );
 
-      await phone.tap(texts.link.scanAgain);
+      await phone.tapButton(texts.link.scanAgain);
       await captureState(phone, 'link-rescan', texts.scan.title);
 
       await setReply(
@@ -110,7 +110,7 @@ for (const {locale, texts, hostTexts} of LOCALES) {
         }),
       );
       await restartApp(phone, LINK_PATH);
-      await phone.choose(propertyField, LONG_NAME);
+      await phone.chooseOption(propertyField, LONG_NAME);
       await captureState(phone, 'link-warnings', hostTexts.clearing.now);
     });
   });

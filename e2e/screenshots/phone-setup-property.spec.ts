@@ -33,13 +33,13 @@ for (const {locale, texts, hostTexts} of LOCALES) {
         locale,
         link: `afterstay://properties/${home.propertyId}`,
       });
-      await phone.tap(hostTexts.property.settings);
+      await phone.tapButton(hostTexts.property.settings);
       await captureState(phone, 'settings', texts.timeZone.label);
 
-      await phone.tap(matchPrefix(texts.timeZone.label));
+      await phone.tapButton(matchPrefix(texts.timeZone.label));
       await captureState(phone, 'time-zones', texts.timeZone.phoneZone);
 
-      await phone.tap(hostTexts.actions.close);
+      await phone.tapButton(hostTexts.actions.close);
       await phone.setConnected(false);
       await captureState(phone, 'settings-offline', texts.form.offline);
     });
@@ -51,7 +51,7 @@ for (const {locale, texts, hostTexts} of LOCALES) {
         locale,
         link: `afterstay://${path}`,
       });
-      await phone.tap(matchPrefix(hostTexts.property.guestScreen));
+      await phone.tapButton(matchPrefix(hostTexts.property.guestScreen));
       await captureState(phone, 'guest-screen-empty', texts.photo.add);
       await captureState(
         phone,
@@ -61,7 +61,7 @@ for (const {locale, texts, hostTexts} of LOCALES) {
 
       await setReply(phone, `/${path}/guest-screen`, filledGuestScreen);
       await restartApp(phone, path);
-      await phone.tap(matchPrefix(hostTexts.property.guestScreen));
+      await phone.tapButton(matchPrefix(hostTexts.property.guestScreen));
       await captureState(phone, 'guest-screen', texts.photo.replace);
       await captureState(
         phone,
@@ -78,20 +78,20 @@ for (const {locale, texts, hostTexts} of LOCALES) {
         link: `afterstay://properties/${home.propertyId}`,
       });
       const arrivalField = matchPrefix(texts.stay.arrivalDate);
-      await phone.tap(matchPrefix(hostTexts.property.addStay));
+      await phone.tapButton(matchPrefix(hostTexts.property.addStay));
       await captureState(phone, 'stay', texts.stay.guestNameHint);
 
-      await phone.fill(texts.stay.guestName, 'Mateo');
+      await phone.fillField(texts.stay.guestName, 'Mateo');
       await phone.pickDateTime(arrivalField, '2027-01-16');
-      await phone.tap(hostTexts.actions.save);
+      await phone.tapButton(hostTexts.actions.save);
       await captureState(phone, 'stay-overlap', texts.errors.stayOverlaps);
 
       await phone.pickDateTime(arrivalField, '2027-01-27');
-      await phone.tap(hostTexts.actions.save);
-      await phone.tap(/^Mateo/);
+      await phone.tapButton(hostTexts.actions.save);
+      await phone.tapButton(/^Mateo/);
       await captureState(phone, 'stay-edit', texts.stay.cancel);
 
-      await phone.tap(texts.stay.cancel);
+      await phone.tapButton(texts.stay.cancel);
       await captureState(phone, 'stay-cancel', texts.stay.keep);
     });
   });

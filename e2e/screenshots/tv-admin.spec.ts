@@ -9,25 +9,25 @@ import {DAY_MS, MINUTE_MS} from '../../src/utils/timeUnits';
 import {test} from '../support/TvStatePage';
 
 test('PIN pad', async ({tv}) => {
-  await tv.render(createGuestHomeState());
+  await tv.renderState(createGuestHomeState());
   await tv.performAdminGesture();
-  await tv.capture('pin');
+  await tv.captureScreen('pin');
   await tv.enterPin('111125');
-  await tv.capture('pin-rejected');
+  await tv.captureScreen('pin-rejected');
 });
 
 test('PIN lockout', async ({tv}) => {
-  await tv.render(
+  await tv.renderState(
     createGuestHomeState({
       admin: createAdminView({pinLockedUntilMs: VIEW_NOW_MS + 2 * MINUTE_MS}),
     }),
   );
   await tv.performAdminGesture();
-  await tv.capture('pin-locked');
+  await tv.captureScreen('pin-locked');
 });
 
 test('Admin and its dialogs', async ({tv}) => {
-  await tv.render(
+  await tv.renderState(
     createGuestHomeState({
       lastResult: {
         result: 'ready',
@@ -37,20 +37,20 @@ test('Admin and its dialogs', async ({tv}) => {
     }),
   );
   await tv.openAdmin();
-  await tv.capture('admin');
-  await tv.select(tv.page.getByRole('switch'));
-  await tv.capture('admin-guest-mode');
+  await tv.captureScreen('admin');
+  await tv.selectControl(tv.page.getByRole('switch'));
+  await tv.captureScreen('admin-guest-mode');
   await tv.pressBack();
-  await tv.select('System accounts');
-  await tv.capture('admin-accounts');
+  await tv.selectControl('System accounts');
+  await tv.captureScreen('admin-accounts');
   await tv.pressBack();
-  await tv.select('Release ownership');
-  await tv.capture('admin-release');
+  await tv.selectControl('Release ownership');
+  await tv.captureScreen('admin-release');
 });
 
 for (const language of ['en', 'de', 'es', 'fr'] as const) {
   test(`Admin with every problem in ${language}`, async ({tv}) => {
-    await tv.render(
+    await tv.renderState(
       createRoomReadyState({
         language,
         lastResult: {
@@ -67,12 +67,12 @@ for (const language of ['en', 'de', 'es', 'fr'] as const) {
       }),
     );
     await tv.openAdmin();
-    await tv.capture(`admin-problems-${language}`);
+    await tv.captureScreen(`admin-problems-${language}`);
   });
 }
 
 test('Admin on a TV that was never linked', async ({tv}) => {
-  await tv.render(createUnlinkedState());
+  await tv.renderState(createUnlinkedState());
   await tv.performAdminGesture();
-  await tv.capture('admin-never-linked');
+  await tv.captureScreen('admin-never-linked');
 });

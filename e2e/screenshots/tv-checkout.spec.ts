@@ -84,42 +84,42 @@ const STATES: Record<string, TvViewState> = {
 
 for (const [name, state] of Object.entries(STATES)) {
   test(name, async ({tv}) => {
-    await tv.render(state);
-    await tv.capture(name);
+    await tv.renderState(state);
+    await tv.captureScreen(name);
   });
 }
 
 test('Check Out', async ({tv}) => {
-  await tv.render(createGuestHomeState());
-  await tv.select('Check out');
-  await tv.capture('check-out-options');
-  await tv.select('Check out now');
-  await tv.capture('check-out-confirmation');
+  await tv.renderState(createGuestHomeState());
+  await tv.selectControl('Check out');
+  await tv.captureScreen('check-out-options');
+  await tv.selectControl('Check out now');
+  await tv.captureScreen('check-out-confirmation');
   await tv.pressBack();
-  await tv.select('Set checkout time');
+  await tv.selectControl('Set checkout time');
   await tv.moveFocusTo('10:30');
-  await tv.capture('check-out-times');
+  await tv.captureScreen('check-out-times');
 });
 
 test('times of a two-week stay, in German', async ({tv}) => {
-  await tv.render({
+  await tv.renderState({
     ...createStateWithDeparture(VIEW_CHECKOUT_MS + 13 * DAY_MS),
     language: 'de',
   });
-  await tv.select('Auschecken');
-  await tv.select('Check-out-Zeit festlegen');
-  await tv.capture('check-out-times-two-weeks');
+  await tv.selectControl('Auschecken');
+  await tv.selectControl('Check-out-Zeit festlegen');
+  await tv.captureScreen('check-out-times-two-weeks');
 });
 
 test('Check Out with 10 minutes left', async ({tv}) => {
-  await tv.render(createStateWithDeparture(VIEW_NOW_MS + 10 * MINUTE_MS));
-  await tv.select('Check out');
-  await tv.capture('check-out-imminent');
+  await tv.renderState(createStateWithDeparture(VIEW_NOW_MS + 10 * MINUTE_MS));
+  await tv.selectControl('Check out');
+  await tv.captureScreen('check-out-imminent');
 });
 
 test('Start watching', async ({tv}) => {
-  await tv.render(createRoomReadyState());
-  await tv.select('Start watching');
+  await tv.renderState(createRoomReadyState());
+  await tv.selectControl('Start watching');
   await tv.moveFocusTo('I’m checking in');
-  await tv.capture('start-watching');
+  await tv.captureScreen('start-watching');
 });

@@ -94,46 +94,46 @@ const STATES: Record<string, TvViewState> = {
 
 for (const [name, state] of Object.entries(STATES)) {
   test(name, async ({tv}) => {
-    await tv.render(state);
-    await tv.capture(name);
+    await tv.renderState(state);
+    await tv.captureScreen(name);
   });
 }
 
 test('apps without banners, and a launch failure', async ({tv}) => {
-  await tv.render(createGuestHomeState(), false);
+  await tv.renderState(createGuestHomeState(), false);
   await tv.failCommands();
-  await tv.select('Hulu');
-  await tv.capture('guest-home-launch-failure');
+  await tv.selectControl('Hulu');
+  await tv.captureScreen('guest-home-launch-failure');
 });
 
 test('scrolled grid', async ({tv}) => {
-  await tv.render(createGuestHomeState({apps: createAppViews(40)}));
+  await tv.renderState(createGuestHomeState({apps: createAppViews(40)}));
   await tv.moveFocusTo('Channel 21');
-  await tv.capture('guest-home-scrolled');
+  await tv.captureScreen('guest-home-scrolled');
 });
 
 test('Wi-Fi, note and language', async ({tv}) => {
-  await tv.render(fullState);
+  await tv.renderState(fullState);
   await tv.moveFocusTo('Wi-Fi');
-  await tv.capture('wifi-focused');
-  await tv.select('Wi-Fi');
-  await tv.capture('wifi-dialog');
+  await tv.captureScreen('wifi-focused');
+  await tv.selectControl('Wi-Fi');
+  await tv.captureScreen('wifi-dialog');
   await tv.pressBack();
   await tv.moveFocusTo('A note from your host');
-  await tv.capture('note-focused');
-  await tv.select('A note from your host');
-  await tv.capture('note-dialog');
+  await tv.captureScreen('note-focused');
+  await tv.selectControl('A note from your host');
+  await tv.captureScreen('note-dialog');
   await tv.pressBack();
-  await tv.select('English');
-  await tv.capture('language-panel');
+  await tv.selectControl('English');
+  await tv.captureScreen('language-panel');
 });
 
 test('the longest Wi-Fi and note', async ({tv}) => {
-  await tv.render(longTextState);
-  await tv.select('WLAN');
-  await tv.capture('wifi-dialog-long');
+  await tv.renderState(longTextState);
+  await tv.selectControl('WLAN');
+  await tv.captureScreen('wifi-dialog-long');
   await tv.pressBack();
-  await tv.select('Nachricht von Ihrem Gastgeber');
-  await tv.select('Weiterlesen');
-  await tv.capture('note-dialog-long');
+  await tv.selectControl('Nachricht von Ihrem Gastgeber');
+  await tv.selectControl('Weiterlesen');
+  await tv.captureScreen('note-dialog-long');
 });

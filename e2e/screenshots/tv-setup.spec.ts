@@ -7,19 +7,19 @@ import {HOUR_MS} from '../../src/utils/timeUnits';
 import {test} from '../support/TvStatePage';
 
 test('Unlinked Home, Demo and the link code', async ({tv}) => {
-  await tv.render(createUnlinkedState());
-  await tv.capture('unlinked-home');
-  await tv.select('Set up');
+  await tv.renderState(createUnlinkedState());
+  await tv.captureScreen('unlinked-home');
+  await tv.selectControl('Set up');
   await expect(tv.page.getByLabel('YouTube: Signed out')).toBeVisible();
-  await tv.capture('demo');
+  await tv.captureScreen('demo');
   await expect(tv.page.getByTestId('link-code')).toBeVisible();
-  await tv.capture('setup');
+  await tv.captureScreen('setup');
   await tv.page.clock.setFixedTime(VIEW_NOW_MS + HOUR_MS);
   await expect(tv.getText('Code expired')).toBeVisible();
-  await tv.capture('setup-code-expired');
+  await tv.captureScreen('setup-code-expired');
   await tv.failCommands();
-  await tv.select('New code');
-  await tv.capture('setup-unreachable');
+  await tv.selectControl('New code');
+  await tv.captureScreen('setup-unreachable');
 });
 
 for (const [language, setUpLabel] of [
@@ -28,30 +28,30 @@ for (const [language, setUpLabel] of [
   ['fr', 'Configurer'],
 ] as const) {
   test(`setup in ${language}`, async ({tv}) => {
-    await tv.render(createUnlinkedState({language}));
-    await tv.select(setUpLabel);
+    await tv.renderState(createUnlinkedState({language}));
+    await tv.selectControl(setUpLabel);
     await expect(tv.page.getByTestId('link-code')).toBeVisible();
-    await tv.capture(`setup-${language}`);
+    await tv.captureScreen(`setup-${language}`);
   });
 }
 
 test.describe('setup by e-mail', () => {
   test.beforeEach(async ({tv}) => {
-    await tv.render(createUnlinkedState());
+    await tv.renderState(createUnlinkedState());
     await tv.openSetup();
-    await tv.select('Request setup by e-mail');
+    await tv.selectControl('Request setup by e-mail');
     await tv.page.keyboard.type('marta@example.com');
   });
 
   test('sent', async ({tv}) => {
-    await tv.capture('setup-mail');
-    await tv.select('Send');
-    await tv.capture('setup-mail-sent');
+    await tv.captureScreen('setup-mail');
+    await tv.selectControl('Send');
+    await tv.captureScreen('setup-mail-sent');
   });
 
   test('failed', async ({tv}) => {
     await tv.failCommands();
-    await tv.select('Send');
-    await tv.capture('setup-mail-failed');
+    await tv.selectControl('Send');
+    await tv.captureScreen('setup-mail-failed');
   });
 });

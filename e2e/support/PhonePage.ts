@@ -17,7 +17,7 @@ export class PhonePage {
     return this.page.getByRole('button', {name, exact: true}).last();
   }
 
-  async tap(name: string | RegExp) {
+  async tapButton(name: string | RegExp) {
     await this.getButton(name).click();
   }
 
@@ -27,24 +27,24 @@ export class PhonePage {
 
   /** Opens a property from the Properties tab. */
   async openProperty(name: string) {
-    await this.tap(new RegExp(`^${name}`));
+    await this.tapButton(new RegExp(`^${name}`));
   }
 
-  async fill(label: string | RegExp, text: string) {
+  async fillField(label: string | RegExp, text: string) {
     await this.page.getByLabel(label, {exact: true}).last().fill(text);
   }
 
   /** Opens a select field and picks one of its options. */
-  async choose(fieldName: RegExp, optionName: string | RegExp) {
-    await this.tap(fieldName);
+  async chooseOption(fieldName: RegExp, optionName: string | RegExp) {
+    await this.tapButton(fieldName);
     await this.page.getByRole('radio', {name: optionName}).click();
   }
 
   /** Opens a date or time field and enters `YYYY-MM-DD` or `HH:mm`. */
   async pickDateTime(fieldName: string | RegExp, value: string) {
-    await this.tap(fieldName);
-    await this.fill('Picker value', value);
-    await this.tap('Confirm picker');
+    await this.tapButton(fieldName);
+    await this.fillField('Picker value', value);
+    await this.tapButton('Confirm picker');
   }
 
   /** Opens a link of the server, as the mail app or the system camera does. */

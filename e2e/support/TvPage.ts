@@ -42,7 +42,7 @@ export class TvPage {
     await expect(locator).toBeFocused();
   }
 
-  async select(target: string | RegExp | Locator) {
+  async selectControl(target: string | RegExp | Locator) {
     await this.moveFocusTo(target);
     await this.page.keyboard.press('Enter');
   }
@@ -61,7 +61,7 @@ export class TvPage {
 
   /** Lets the demo play, because it can end before a press reaches "Skip demo". */
   async openSetup() {
-    await this.select('Set up');
+    await this.selectControl('Set up');
     await expect(this.page.getByTestId('link-code')).toBeVisible();
   }
 
@@ -72,9 +72,9 @@ export class TvPage {
   }
 
   async checkOutNow() {
-    await this.select('Check out');
-    await this.select(/^Check out now/);
-    await this.select('Yes, check out');
+    await this.selectControl('Check out');
+    await this.selectControl(/^Check out now/);
+    await this.selectControl('Yes, check out');
   }
 
   /** The admin gesture, until the PIN pad shows. */
@@ -91,7 +91,7 @@ export class TvPage {
 
   async enterPin(pin: string) {
     for (const digit of pin) {
-      await this.select(digit);
+      await this.selectControl(digit);
     }
   }
 

@@ -6,7 +6,7 @@ import {TvPage} from './TvPage';
 
 /** The TV's screens in any view state, without a server. The date is fixed at `VIEW_NOW_MS`. */
 export class TvStatePage extends TvPage {
-  async render(state: TvViewState, hasBanners = true) {
+  async renderState(state: TvViewState, hasBanners = true) {
     await this.page.clock.setFixedTime(VIEW_NOW_MS);
     await this.page.goto('/tv-states.html');
     await this.page.waitForFunction(() => window.renderTvState);
@@ -40,7 +40,7 @@ export class TvStatePage extends TvPage {
     await expect(this.page.getByTestId('link-code')).toBeVisible();
   }
 
-  async capture(name: string) {
+  async captureScreen(name: string) {
     await expect(this.getFocusedControl()).toBeInViewport();
     await this.page.evaluate(() => document.fonts.ready);
     await this.page.evaluate(waitUntilBoundsAreStable);

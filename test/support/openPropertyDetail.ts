@@ -1,7 +1,7 @@
 import type {PropertyDetail} from '../../src/api/generated';
 import {createPhone} from './createPhone';
 import {buildPage, buildProperty} from './hostFactories';
-import {press, renderPhoneApp} from './renderPhoneApp';
+import {pressControl, renderPhoneApp} from './renderPhoneApp';
 
 /** Opens `property` from the list. The server replies with that object, so a test can change it. */
 export async function openPropertyDetail(
@@ -11,6 +11,6 @@ export async function openPropertyDetail(
   phone.server.setRoute('GET /properties', () => buildPage([property]));
   phone.server.setRoute('GET /properties/:id', () => property);
   await renderPhoneApp(phone);
-  await press(new RegExp(property.name));
+  await pressControl(new RegExp(property.name));
   return phone;
 }

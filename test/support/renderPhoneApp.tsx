@@ -37,7 +37,7 @@ export async function openUrl(phone: Phone, url: string) {
   await advanceTime(100);
 }
 
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   await userEvent.setup().press(await screen.findByRole(role, {name}));
   await advanceTime(100);
 }
@@ -63,7 +63,7 @@ export async function enterText(label: string | RegExp, text: string) {
 
 /** Opens a date or time field and confirms `value` in the picker. */
 export async function pickDateTime(fieldName: string | RegExp, value: string) {
-  await press(fieldName);
+  await pressControl(fieldName);
   await enterText('Picker value', value);
-  await press(/confirm picker/i);
+  await pressControl(/confirm picker/i);
 }

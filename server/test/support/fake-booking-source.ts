@@ -67,7 +67,7 @@ export class FakeAccount {
   }
 }
 
-function localize(text: string): Localized<string> {
+function localizeText(text: string): Localized<string> {
   return {en: text, es: `${text} (es)`, fr: `${text} (fr)`, de: `${text} (de)`};
 }
 
@@ -76,18 +76,18 @@ export class FakeBookingSource implements BookingSource {
   readonly description: ProviderDescription = {
     id: 'fake',
     kind: 'channelManager',
-    name: localize('Fake'),
-    credentialHelp: localize('Copy the key'),
+    name: localizeText('Fake'),
+    credentialHelp: localizeText('Copy the key'),
     fields: [
       {
         name: 'apiKey',
         type: 'secret',
-        label: localize('API key'),
-        hint: localize('In Settings'),
+        label: localizeText('API key'),
+        hint: localizeText('In Settings'),
       },
     ],
     requiresProperty: false,
-    webhookHelp: localize('Paste the address'),
+    webhookHelp: localizeText('Paste the address'),
   };
 
   readonly accounts = new Map<string, FakeAccount>();

@@ -4,7 +4,7 @@ import {createPhone} from '../../support/createPhone';
 import {buildPage, buildProperty} from '../../support/hostFactories';
 import {
   openUrl,
-  press,
+  pressControl,
   pressInDialog,
   renderPhoneApp,
 } from '../../support/renderPhoneApp';
@@ -13,13 +13,13 @@ async function openAccount(phone = createPhone()) {
   phone.server.setRoute('DELETE /auth/session', () => undefined);
   phone.server.setRoute('DELETE /account', () => undefined);
   await renderPhoneApp(phone);
-  await press('Account');
+  await pressControl('Account');
   return phone;
 }
 
 async function chooseGerman() {
-  await press(/^Language/);
-  await press('Deutsch', 'radio');
+  await pressControl(/^Language/);
+  await pressControl('Deutsch', 'radio');
 }
 
 async function returnFromBackground() {
@@ -67,7 +67,7 @@ it('opens the system settings when notifications are off', async () => {
   phone.notifier.isPermissionGranted = false;
   await openAccount(phone);
 
-  await press(/^Notifications, Off/);
+  await pressControl(/^Notifications, Off/);
 
   expect(phone.openAppSettings).toHaveBeenCalledTimes(1);
 });
@@ -76,7 +76,7 @@ it('shows that notifications were turned on in the system settings', async () =>
   const phone = createPhone();
   phone.notifier.isPermissionGranted = false;
   await openAccount(phone);
-  await press(/^Notifications, Off/);
+  await pressControl(/^Notifications, Off/);
 
   phone.notifier.isPermissionGranted = true;
   await returnFromBackground();
@@ -98,7 +98,7 @@ describe('signing out', () => {
   it('ends the session on the server', async () => {
     const {server} = await openAccount();
 
-    await press('Sign out');
+    await pressControl('Sign out');
     await pressInDialog('Sign out');
 
     expect(server.getRequests('DELETE /auth/session')).toHaveLength(1);
@@ -107,7 +107,7 @@ describe('signing out', () => {
   it('removes the token from the keychain', async () => {
     const {secureStorage} = await openAccount();
 
-    await press('Sign out');
+    await pressControl('Sign out');
     await pressInDialog('Sign out');
 
     expect(secureStorage.items.has('sessionToken')).toBe(false);
@@ -117,7 +117,7 @@ describe('signing out', () => {
     const {server} = await openAccount();
     server.setFault({type: 'unreachable'});
 
-    await press('Sign out');
+    await pressControl('Sign out');
     await pressInDialog('Sign out');
 
     expect(
@@ -128,7 +128,7 @@ describe('signing out', () => {
   it('closes the event stream', async () => {
     const {server} = await openAccount();
 
-    await press('Sign out');
+    await pressControl('Sign out');
     await pressInDialog('Sign out');
 
     expect(server.getOpenStreamCount()).toBe(0);
@@ -139,7 +139,7 @@ describe('deleting the account', () => {
   it('names the account and sends nothing before the confirmation', async () => {
     const {server} = await openAccount();
 
-    await press('Delete account');
+    await pressControl('Delete account');
 
     expect(screen.getByText(/This deletes host@example.com/)).toBeOnTheScreen();
     expect(server.getRequests('DELETE /account')).toEqual([]);
@@ -148,8 +148,8 @@ describe('deleting the account', () => {
   it('sends the request after the confirmation', async () => {
     const {server} = await openAccount();
 
-    await press('Delete account');
-    await press('Delete everything');
+    await pressControl('Delete account');
+    await pressControl('Delete everything');
 
     expect(server.getRequests('DELETE /account')).toHaveLength(1);
   });
@@ -157,8 +157,8 @@ describe('deleting the account', () => {
   it('returns to Sign In', async () => {
     await openAccount();
 
-    await press('Delete account');
-    await press('Delete everything');
+    await pressControl('Delete account');
+    await pressControl('Delete everything');
 
     expect(
       screen.getByRole('button', {name: 'Send sign-in link'}),
@@ -169,8 +169,8 @@ describe('deleting the account', () => {
     const {server, secureStorage} = await openAccount();
     server.setFault({type: 'unreachable'}, 'DELETE /account');
 
-    await press('Delete account');
-    await press('Delete everything');
+    await pressControl('Delete account');
+    await pressControl('Delete everything');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/can’t be reached/);
     expect(secureStorage.items.has('sessionToken')).toBe(true);

@@ -9,7 +9,7 @@ import {
   buildRunDevice,
 } from '../../support/hostFactories';
 import {
-  press,
+  pressControl,
   renderPhoneApp,
   sendChangeEvent,
 } from '../../support/renderPhoneApp';
@@ -47,13 +47,13 @@ async function openActivity(runs: RunDetail[]) {
   phone.server.setRoute('GET /runs', () => buildPage(runs));
   phone.server.setRoute('GET /runs/:id', () => runs[0]);
   await renderPhoneApp(phone);
-  await press('Activity');
+  await pressControl('Activity');
   return phone;
 }
 
 async function openRun(run: RunDetail) {
   const phone = await openActivity([run]);
-  await press(/^Harbour House/);
+  await pressControl(/^Harbour House/);
   return phone;
 }
 
@@ -88,7 +88,7 @@ describe('a run', () => {
     await openRun(buildRun());
     expect(screen.queryByText('Netflix')).toBeNull();
 
-    await press('2 apps and all accounts cleared');
+    await pressControl('2 apps and all accounts cleared');
 
     expect(screen.getByText('Netflix')).toBeOnTheScreen();
   });
@@ -160,7 +160,7 @@ describe('a run', () => {
     const {server} = await openRun(buildRun());
     server.setRoute('GET /properties/:id', () => buildProperty());
 
-    await press('Open property');
+    await pressControl('Open property');
 
     expect(await screen.findByText('Staying now')).toBeOnTheScreen();
   });
@@ -175,7 +175,7 @@ describe('Try again', () => {
       return run;
     });
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('Trying again')).toBeOnTheScreen();
     expect(screen.queryByRole('button', {name: 'Try again'})).toBeNull();
@@ -185,7 +185,7 @@ describe('Try again', () => {
     const {server} = await openRun(buildPartialRun());
     server.setFault({type: 'unreachable'}, `POST /runs/${buildRun().id}/retry`);
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/can’t be reached/);
   });

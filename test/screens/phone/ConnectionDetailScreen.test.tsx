@@ -4,7 +4,7 @@ import {CONNECTION_ID} from '../../support/hostFactories';
 import {
   enterText,
   openUrl,
-  press,
+  pressControl,
   renderPhoneApp,
 } from '../../support/renderPhoneApp';
 import {buildConnection, HOSTAWAY} from '../../support/setupFactories';
@@ -27,10 +27,10 @@ async function openConnection(connection = buildConnection()) {
 }
 
 async function replaceCredential() {
-  await press(/^Replace access details/);
+  await pressControl(/^Replace access details/);
   await enterText('Account ID', '12345');
   await enterText('API key', 'new-secret');
-  await press('Save');
+  await pressControl('Save');
 }
 
 it('explains a revoked credential', async () => {
@@ -53,7 +53,7 @@ describe('Sync now', () => {
   it('confirms a successful sync', async () => {
     await openConnection();
 
-    await press('Sync now');
+    await pressControl('Sync now');
 
     expect(screen.getByText('Bookings are up to date')).toBeOnTheScreen();
   });
@@ -64,7 +64,7 @@ describe('Sync now', () => {
       buildConnection({status: 'failing', failure: 'providerUnreachable'}),
     );
 
-    await press('Sync now');
+    await pressControl('Sync now');
 
     expect(
       screen.getByText('The booking system isn’t answering'),
@@ -82,7 +82,7 @@ describe('the webhook URL', () => {
   it('is copied', async () => {
     const phone = await openConnection();
 
-    await press('Copy address');
+    await pressControl('Copy address');
 
     expect(phone.copyText).toHaveBeenCalledWith(buildConnection().webhookUrl);
   });
@@ -122,7 +122,7 @@ describe('removing', () => {
   it('first names what it affects', async () => {
     const {server} = await openConnection();
 
-    await press('Remove connection');
+    await pressControl('Remove connection');
 
     expect(
       screen.getByText(/its 3 properties.* 5 TVs are unlinked/),
@@ -133,8 +133,8 @@ describe('removing', () => {
   it('deletes the connection after the confirmation', async () => {
     const {server} = await openConnection();
 
-    await press('Remove connection');
-    await press('Remove');
+    await pressControl('Remove connection');
+    await pressControl('Remove');
 
     expect(server.getRequests(DELETE_ROUTE)).toMatchObject([
       {params: {id: CONNECTION_ID}},

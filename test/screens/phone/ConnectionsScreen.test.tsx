@@ -1,14 +1,18 @@
 import {screen} from '@testing-library/react-native';
 import {createPhone} from '../../support/createPhone';
 import {buildPage} from '../../support/hostFactories';
-import {advanceTime, press, renderPhoneApp} from '../../support/renderPhoneApp';
+import {
+  advanceTime,
+  pressControl,
+  renderPhoneApp,
+} from '../../support/renderPhoneApp';
 import {buildConnection} from '../../support/setupFactories';
 
 async function openConnections(connections) {
   const phone = createPhone();
   phone.server.setRoute('GET /connections', () => buildPage(connections));
   await renderPhoneApp(phone);
-  await press(/Connections/);
+  await pressControl(/Connections/);
   await advanceTime(100);
 }
 

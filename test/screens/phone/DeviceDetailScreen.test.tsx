@@ -5,7 +5,7 @@ import {
   DEVICE_ID,
 } from '../../support/hostFactories';
 import {openPropertyDetail} from '../../support/openPropertyDetail';
-import {enterText, press} from '../../support/renderPhoneApp';
+import {enterText, pressControl} from '../../support/renderPhoneApp';
 
 const UPDATE_ROUTE = 'PATCH /devices/:id';
 const UNLINK_ROUTE = 'DELETE /devices/:id/link';
@@ -19,14 +19,14 @@ async function openDevice(device = buildDevice()) {
     property.devices = [];
   });
   server.setRoute(PREVIEW_ROUTE, () => ({when: 'now', at: null}));
-  await press(/^Loft/);
+  await pressControl(/^Loft/);
   return server;
 }
 
 async function saveRoomLabel(roomLabel: string) {
-  await press('Rename room');
+  await pressControl('Rename room');
   await enterText('Room label', roomLabel);
-  await press('Save');
+  await pressControl('Save');
 }
 
 it('explains a missing right', async () => {
@@ -81,15 +81,15 @@ describe('renaming', () => {
 describe('closing a sheet with a typed label', () => {
   async function closeEditedSheet() {
     await openDevice();
-    await press('Rename room');
+    await pressControl('Rename room');
     await enterText('Room label', 'Attic');
-    await press('Close');
+    await pressControl('Close');
   }
 
   it('keeps the label after "Keep editing"', async () => {
     await closeEditedSheet();
 
-    await press('Keep editing');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Room label')).toHaveDisplayValue('Attic');
   });
@@ -97,7 +97,7 @@ describe('closing a sheet with a typed label', () => {
   it('closes the sheet after "Discard"', async () => {
     await closeEditedSheet();
 
-    await press('Discard');
+    await pressControl('Discard');
 
     expect(screen.queryByRole('button', {name: 'Close'})).toBeNull();
   });
@@ -106,10 +106,10 @@ describe('closing a sheet with a typed label', () => {
 describe('changing the PIN', () => {
   it('saves the typed PIN', async () => {
     const server = await openDevice();
-    await press(/^Change admin PIN/);
+    await pressControl(/^Change admin PIN/);
 
     await enterText('Admin PIN', '0482');
-    await press('Save');
+    await pressControl('Save');
 
     expect(server.getRequests(UPDATE_ROUTE)).toMatchObject([
       {body: {adminPin: '0482'}},
@@ -118,10 +118,10 @@ describe('changing the PIN', () => {
 
   it('refuses fewer than four digits', async () => {
     const server = await openDevice();
-    await press(/^Change admin PIN/);
+    await pressControl(/^Change admin PIN/);
 
     await enterText('Admin PIN', '48');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter four digits.');
     expect(server.getRequests(UPDATE_ROUTE)).toEqual([]);
@@ -129,10 +129,10 @@ describe('changing the PIN', () => {
 
   it('generates another PIN', async () => {
     await openDevice();
-    await press(/^Change admin PIN/);
+    await pressControl(/^Change admin PIN/);
     const firstPin = screen.getByLabelText('Admin PIN').props.value;
 
-    await press('Generate another PIN');
+    await pressControl('Generate another PIN');
 
     expect(screen.getByLabelText('Admin PIN')).toHaveDisplayValue(/^\d{4}$/);
     expect(screen.getByLabelText('Admin PIN')).not.toHaveDisplayValue(firstPin);
@@ -143,8 +143,8 @@ describe('guest mode', () => {
   it('turns off after a confirmation', async () => {
     await openDevice();
 
-    await press(/^Guest mode/, 'switch');
-    await press('Turn off');
+    await pressControl(/^Guest mode/, 'switch');
+    await pressControl('Turn off');
 
     expect(screen.getByRole('switch', {name: /^Guest mode/})).not.toBeChecked();
   });
@@ -152,7 +152,7 @@ describe('guest mode', () => {
   it('says beforehand that turning it on clears the TV', async () => {
     const server = await openDevice(buildDevice({guestMode: false}));
 
-    await press(/^Guest mode/, 'switch');
+    await pressControl(/^Guest mode/, 'switch');
 
     expect(
       screen.getByText(
@@ -165,8 +165,8 @@ describe('guest mode', () => {
   it('turns on after a confirmation', async () => {
     await openDevice(buildDevice({guestMode: false}));
 
-    await press(/^Guest mode/, 'switch');
-    await press('Turn on');
+    await pressControl(/^Guest mode/, 'switch');
+    await pressControl('Turn on');
 
     expect(screen.getByRole('switch', {name: /^Guest mode/})).toBeChecked();
   });
@@ -178,7 +178,7 @@ describe('guest mode', () => {
       PREVIEW_ROUTE,
     );
 
-    await press(/^Guest mode/, 'switch');
+    await pressControl(/^Guest mode/, 'switch');
 
     expect(screen.getByText('This no longer exists.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', {name: 'Turn on'})).toBeNull();
@@ -189,8 +189,8 @@ describe('unlinking', () => {
   it('sends the request after the confirmation', async () => {
     const server = await openDevice();
 
-    await press('Unlink TV');
-    await press('Unlink');
+    await pressControl('Unlink TV');
+    await pressControl('Unlink');
 
     expect(server.getRequests(UNLINK_ROUTE)).toMatchObject([
       {params: {id: DEVICE_ID}},
@@ -200,8 +200,8 @@ describe('unlinking', () => {
   it('returns to the property without the TV', async () => {
     await openDevice();
 
-    await press('Unlink TV');
-    await press('Unlink');
+    await pressControl('Unlink TV');
+    await pressControl('Unlink');
 
     expect(
       await screen.findByText('Guests are signed out once a TV is linked.'),
@@ -211,8 +211,8 @@ describe('unlinking', () => {
   it('sends nothing when cancelled', async () => {
     const server = await openDevice();
 
-    await press('Unlink TV');
-    await press('Cancel');
+    await pressControl('Unlink TV');
+    await pressControl('Cancel');
 
     expect(server.getRequests(UNLINK_ROUTE)).toEqual([]);
   });

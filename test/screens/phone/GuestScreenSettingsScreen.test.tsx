@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createId} from '../../support/hostFactories';
 import {openPropertyDetail} from '../../support/openPropertyDetail';
-import {enterText, press} from '../../support/renderPhoneApp';
+import {enterText, pressControl} from '../../support/renderPhoneApp';
 import {buildGuestScreen} from '../../support/setupFactories';
 
 const UPDATE_ROUTE = 'PATCH /properties/:id/guest-screen';
@@ -30,14 +30,14 @@ async function openGuestScreen(overrides = {}) {
     ...guestScreen,
     photo: null,
   }));
-  await press(/^Guest screen/);
+  await pressControl(/^Guest screen/);
   await screen.findByText('Network name', {includeHiddenElements: true});
   return phone;
 }
 
 /** Presses Save and returns the request's body, or undefined when the form refused it. */
 async function saveForm({server}) {
-  await press('Save');
+  await pressControl('Save');
   return server.getRequests(UPDATE_ROUTE)[0]?.body;
 }
 
@@ -46,7 +46,7 @@ describe('the photo', () => {
     const phone = await openGuestScreen();
     phone.photoPicker.photo = {byteCount: MEGABYTE, file};
 
-    await press('Add photo');
+    await pressControl('Add photo');
 
     expect(
       await screen.findByRole('img', {name: 'Background photo'}),
@@ -58,7 +58,7 @@ describe('the photo', () => {
     const append = jest.spyOn(FormData.prototype, 'append');
     phone.photoPicker.photo = {byteCount: MEGABYTE, file};
 
-    await press('Add photo');
+    await pressControl('Add photo');
 
     expect(append.mock.calls).toEqual([['photo', file]]);
   });
@@ -67,7 +67,7 @@ describe('the photo', () => {
     const phone = await openGuestScreen();
     phone.photoPicker.photo = {byteCount: 15 * MEGABYTE + 1, file};
 
-    await press('Add photo');
+    await pressControl('Add photo');
 
     expect(screen.getByText(/larger than 15\sMB/)).toBeOnTheScreen();
     expect(phone.server.getRequests(UPLOAD_ROUTE)).toEqual([]);
@@ -76,7 +76,7 @@ describe('the photo', () => {
   it('is not uploaded when the picker is cancelled', async () => {
     const {server} = await openGuestScreen({photo});
 
-    await press('Replace photo');
+    await pressControl('Replace photo');
 
     expect(server.getRequests(UPLOAD_ROUTE)).toEqual([]);
   });
@@ -89,7 +89,7 @@ describe('the photo', () => {
       UPLOAD_ROUTE,
     );
 
-    await press('Add photo');
+    await pressControl('Add photo');
 
     expect(await screen.findByText(/couldn’t be opened/)).toBeOnTheScreen();
   });
@@ -97,8 +97,8 @@ describe('the photo', () => {
   it('is removed after a confirmation', async () => {
     await openGuestScreen({photo});
 
-    await press('Remove photo');
-    await press('Remove');
+    await pressControl('Remove photo');
+    await pressControl('Remove');
 
     expect(screen.getByRole('button', {name: 'Add photo'})).toBeOnTheScreen();
   });
@@ -108,7 +108,7 @@ describe('the photo', () => {
     phone.photoPicker.photo = {byteCount: MEGABYTE, file};
     await enterText('Note for guests', 'Welcome!');
 
-    await press('Add photo');
+    await pressControl('Add photo');
 
     expect(screen.getByDisplayValue('Welcome!')).toBeOnTheScreen();
   });
@@ -130,7 +130,7 @@ describe('Wi-Fi', () => {
   it('has no password on an open network', async () => {
     const phone = await openGuestScreen({wifi});
 
-    await press(/^Open network/, 'switch');
+    await pressControl(/^Open network/, 'switch');
 
     expect((await saveForm(phone)).wifi).toEqual({
       ssid: 'Harbour',
@@ -179,8 +179,8 @@ describe('the note', () => {
 it('saves the language', async () => {
   const phone = await openGuestScreen();
 
-  await press(/^Language/);
-  await press('Deutsch', 'radio');
+  await pressControl(/^Language/);
+  await pressControl('Deutsch', 'radio');
 
   expect((await saveForm(phone)).language).toBe('de');
 });
@@ -188,8 +188,8 @@ it('saves the language', async () => {
 it('saves the clock format', async () => {
   const phone = await openGuestScreen();
 
-  await press(/^Clock/);
-  await press(/^12-hour/, 'radio');
+  await pressControl(/^Clock/);
+  await pressControl(/^12-hour/, 'radio');
 
   expect((await saveForm(phone)).clockFormat).toBe('12h');
 });
@@ -198,7 +198,7 @@ describe('apps', () => {
   it('hides one', async () => {
     const phone = await openGuestScreen({apps: [netflix]});
 
-    await press('Netflix', 'switch');
+    await pressControl('Netflix', 'switch');
 
     expect((await saveForm(phone)).hiddenPackageNames).toEqual([
       netflix.packageName,
@@ -211,7 +211,7 @@ describe('apps', () => {
       hiddenPackageNames: ['com.example.uninstalled', netflix.packageName],
     });
 
-    await press('Netflix', 'switch');
+    await pressControl('Netflix', 'switch');
 
     expect((await saveForm(phone)).hiddenPackageNames).toEqual([
       'com.example.uninstalled',

@@ -15,7 +15,7 @@ import {
   advanceTime,
   enterText,
   openUrl,
-  press,
+  pressControl,
   renderPhoneApp,
 } from '../../support/renderPhoneApp';
 import {buildConnection, LINK_CODE} from '../../support/setupFactories';
@@ -37,12 +37,12 @@ describe('Link', () => {
     const {server} = await openLinkTv(
       createLinkingPhone({properties: twoProperties}),
     );
-    await press(/^Property, /);
-    await press(/^Dune Cottage/, 'radio');
+    await pressControl(/^Property, /);
+    await pressControl(/^Dune Cottage/, 'radio');
     await enterText('Room label (optional)', ' Loft ');
     await enterText('Admin PIN', '4827');
 
-    await press('Link');
+    await pressControl('Link');
 
     expect(server.getRequests(LINK_ROUTE)).toMatchObject([
       {
@@ -59,7 +59,7 @@ describe('Link', () => {
   it('needs no input when there is one property', async () => {
     const {server} = await openLinkTv();
 
-    await press('Link');
+    await pressControl('Link');
 
     expect(server.getRequests(LINK_ROUTE)).toMatchObject([
       {
@@ -75,7 +75,7 @@ describe('Link', () => {
   it('opens the property', async () => {
     await openLinkTv();
 
-    await press('Link');
+    await pressControl('Link');
 
     expect(await screen.findByText('Staying now')).toBeOnTheScreen();
   });
@@ -85,7 +85,7 @@ describe('Link', () => {
       createLinkingPhone({properties: twoProperties}),
     );
 
-    await press('Link');
+    await pressControl('Link');
 
     expect(screen.getByText(/^Choose the property/)).toBeOnTheScreen();
     expect(server.getRequests(LINK_ROUTE)).toEqual([]);
@@ -95,7 +95,7 @@ describe('Link', () => {
     const {server} = await openLinkTv();
     await enterText('Room label (optional)', 'x'.repeat(41));
 
-    await press('Link');
+    await pressControl('Link');
 
     expect(screen.getByText('Use 40 characters or fewer.')).toBeOnTheScreen();
     expect(server.getRequests(LINK_ROUTE)).toEqual([]);
@@ -105,7 +105,7 @@ describe('Link', () => {
 describe('the property', () => {
   it('is searched on the server', async () => {
     await openLinkTv(createLinkingPhone({properties: twoProperties}));
-    await press(/^Property, /);
+    await pressControl(/^Property, /);
 
     await enterText('Search', 'Dune');
     await advanceTime(1000);
@@ -123,7 +123,7 @@ describe('the property', () => {
     );
     await openLinkTv(phone);
 
-    await press(/^Property, /);
+    await pressControl(/^Property, /);
 
     expect(
       await screen.findByRole('radio', {name: /^Dune Cottage/}),
@@ -143,11 +143,11 @@ describe('the property', () => {
         properties: [...twoProperties, room],
       }),
     );
-    await press(/^Property, /);
-    await press(/^Dune Cottage/, 'radio');
+    await pressControl(/^Property, /);
+    await pressControl(/^Dune Cottage/, 'radio');
 
-    await press('Booking system, Hostaway');
-    await press(/^Hotel Marin/, 'radio');
+    await pressControl('Booking system, Hostaway');
+    await pressControl(/^Hotel Marin/, 'radio');
 
     expect(
       await screen.findByRole('button', {name: 'Property, 204'}),
@@ -156,11 +156,11 @@ describe('the property', () => {
 
   it('is preselected when the host starts from it', async () => {
     await renderPhoneApp(createLinkingPhone({properties: twoProperties}));
-    await press(/^Dune Cottage/);
+    await pressControl(/^Dune Cottage/);
 
-    await press(/^Link a TV/);
+    await pressControl(/^Link a TV/);
     await enterText('Code on the TV', LINK_CODE);
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(
       await screen.findByRole('button', {name: 'Property, Dune Cottage'}),
@@ -177,7 +177,7 @@ it('lists the booking systems of every page', async () => {
   );
   await openLinkTv(phone);
 
-  await press(/^Booking system/);
+  await pressControl(/^Booking system/);
 
   expect(screen.getAllByRole('radio')).toHaveLength(2);
 });
@@ -218,7 +218,7 @@ describe('notices', () => {
   it('leads a host without a connection to a new one', async () => {
     await openLinkTv(createLinkingPhone({connections: []}));
 
-    await press('Connect a booking system');
+    await pressControl('Connect a booking system');
 
     expect(
       screen.getByRole('header', {name: 'New connection'}),
@@ -251,7 +251,7 @@ describe('a code that cannot be used', () => {
     const {server} = await openLinkTv();
     server.setFault(CODE_EXPIRED, LINK_ROUTE);
 
-    await press('Link');
+    await pressControl('Link');
 
     expect(screen.getByText('Code expired, refresh on TV')).toBeOnTheScreen();
   });
@@ -260,15 +260,15 @@ describe('a code that cannot be used', () => {
     const {server, qrScanner} = await openLinkTv();
     await enterText('Room label (optional)', 'Loft');
     server.setFault(CODE_EXPIRED, LINK_ROUTE);
-    await press('Link');
+    await pressControl('Link');
     server.setFault(null, LINK_ROUTE);
 
-    await press('Scan again');
+    await pressControl('Scan again');
     await screen.findByTestId('camera');
     act(() => qrScanner.scanText('https://afterstay.test/link/ACDE3467'));
     await screen.findByText('Code ACDE 3467');
     await advanceTime(100);
-    await press('Link');
+    await pressControl('Link');
 
     expect(server.getRequests(LINK_ROUTE)[1].body).toMatchObject({
       code: 'ACDE3467',

@@ -6,7 +6,7 @@ import {
   advanceTime,
   enterText,
   pickDateTime,
-  press,
+  pressControl,
   pressInDialog,
 } from '../../support/renderPhoneApp';
 
@@ -29,7 +29,7 @@ async function openStayForm(buttonName: string | RegExp, overrides = {}) {
   server.setRoute(CREATE_ROUTE, () => buildStay());
   server.setRoute(UPDATE_ROUTE, () => buildStay());
   server.setRoute(CANCEL_ROUTE, () => {});
-  await press(buttonName);
+  await pressControl(buttonName);
   return server;
 }
 
@@ -48,7 +48,7 @@ describe('adding', () => {
     await pickDateTime(/^Departure/, '2027-02-04');
     await pickDateTime(/^Checkout time/, '12:30');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(server.getRequests(CREATE_ROUTE)[0].body).toEqual({
       guestFirstName: 'Inês',
@@ -62,7 +62,7 @@ describe('adding', () => {
   it('starts on the property’s own date', async () => {
     const server = await openNewStay({timeZone: 'Pacific/Honolulu'});
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(server.getRequests(CREATE_ROUTE)[0].body).toMatchObject({
       arrivalDate: '2027-01-09',
@@ -74,7 +74,7 @@ describe('adding', () => {
     const server = await openNewStay();
     await pickDateTime(/^Departure/, '2027-01-10');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Must be after the arrival.')).toBeOnTheScreen();
     expect(server.getRequests(CREATE_ROUTE)).toEqual([]);
@@ -87,7 +87,7 @@ describe('adding', () => {
       CREATE_ROUTE,
     );
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/overlaps these dates/)).toBeOnTheScreen();
   });
@@ -95,9 +95,9 @@ describe('adding', () => {
   it('reports a save that fails after the form was closed', async () => {
     const server = await openNewStay();
     server.setFault({type: 'delay', delayMs: REQUEST_TIMEOUT_MS}, CREATE_ROUTE);
-    await press('Save');
+    await pressControl('Save');
 
-    await press('Close');
+    await pressControl('Close');
     await advanceTime(REQUEST_TIMEOUT_MS / 2);
     await advanceTime(REQUEST_TIMEOUT_MS / 2);
 
@@ -109,7 +109,7 @@ describe('adding', () => {
   it('first asks for a missing time zone', async () => {
     await openNewStay({timeZone: null});
 
-    await press('Set time zone');
+    await pressControl('Set time zone');
 
     expect(
       screen.getByRole('header', {name: 'Property settings'}),
@@ -122,7 +122,7 @@ describe('editing', () => {
     const server = await openUpcomingStay();
     await pickDateTime(/^Departure/, '2027-01-26');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(server.getRequests(UPDATE_ROUTE)).toMatchObject([
       {
@@ -158,7 +158,7 @@ describe('cancelling', () => {
   it('cancels the stay after the confirmation', async () => {
     const server = await openUpcomingStay();
 
-    await press('Cancel stay');
+    await pressControl('Cancel stay');
     await pressInDialog('Cancel stay');
 
     expect(server.getRequests(CANCEL_ROUTE)).toMatchObject([
@@ -170,7 +170,7 @@ describe('cancelling', () => {
     await openUpcomingStay();
     await enterText(/^Guest’s first name/, 'Matt');
 
-    await press('Cancel stay');
+    await pressControl('Cancel stay');
     await pressInDialog('Cancel stay');
 
     expect(screen.queryByText('Discard your changes?')).toBeNull();
@@ -179,7 +179,7 @@ describe('cancelling', () => {
   it('warns that a stay in progress is signed out', async () => {
     await openStayForm('Edit stay', {currentStay: buildStay({isManual: true})});
 
-    await press('Cancel stay');
+    await pressControl('Cancel stay');
 
     expect(
       screen.getByText(/sign out of every app right away/),

@@ -7,7 +7,11 @@ import {
   buildRun,
   RUN_ID,
 } from '../../support/hostFactories';
-import {advanceTime, press, renderPhoneApp} from '../../support/renderPhoneApp';
+import {
+  advanceTime,
+  pressControl,
+  renderPhoneApp,
+} from '../../support/renderPhoneApp';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -21,8 +25,8 @@ it('does not open the initial link again after a render error', async () => {
     throw new Error('The camera failed to render');
   });
   await renderPhoneApp(phone);
-  await press('Back');
-  await press('Link TV');
+  await pressControl('Back');
+  await pressControl('Link TV');
   await screen.findByText('Something went wrong');
 
   await advanceTime(RECOVERY_DELAY_MS);

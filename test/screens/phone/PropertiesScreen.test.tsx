@@ -11,7 +11,7 @@ import {
 import {
   advanceTime,
   enterText,
-  press,
+  pressControl,
   renderPhoneApp,
   sendChangeEvent,
 } from '../../support/renderPhoneApp';
@@ -252,7 +252,7 @@ describe('without a reply', () => {
     await advanceTime(RETRIES_DURATION_MS);
     phone.server.setFault(null, 'GET /properties');
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('Harbour House')).toBeOnTheScreen();
   });

@@ -15,7 +15,7 @@ import {openPropertyDetail} from '../../support/openPropertyDetail';
 import {
   advanceTime,
   pickDateTime,
-  press,
+  pressControl,
   sendChangeEvent,
 } from '../../support/renderPhoneApp';
 
@@ -104,7 +104,7 @@ it('leads from a partial checkout to its result', async () => {
   );
   server.setRoute('GET /runs/:id', () => buildRun());
 
-  await press('See result');
+  await pressControl('See result');
 
   expect(server.getRequests('GET /runs/:id')[0].params).toEqual({id: RUN_ID});
 });
@@ -125,7 +125,7 @@ describe('Sign out now', () => {
   it('asks first and names the guest', async () => {
     const {server} = await openProperty();
 
-    await press('Sign out now');
+    await pressControl('Sign out now');
 
     expect(screen.getByText('Sign Ana out now?')).toBeOnTheScreen();
     expect(server.getRequests(SIGN_OUT_ROUTE)).toEqual([]);
@@ -134,14 +134,14 @@ describe('Sign out now', () => {
   it('sends the stay that the host saw, although another has begun', async () => {
     const property = buildProperty();
     const phone = await openProperty(property);
-    await press('Sign out now');
+    await pressControl('Sign out now');
     property.currentStay = buildStay({
       id: createId(20),
       guestFirstName: 'Mateo',
     });
     await sendChangeEvent(phone, 'properties');
 
-    await press('Sign out');
+    await pressControl('Sign out');
 
     expect(phone.server.getRequests(SIGN_OUT_ROUTE)).toMatchObject([
       {body: {reservationId: STAY_ID}},
@@ -151,8 +151,8 @@ describe('Sign out now', () => {
   it('requests a clear pass between stays', async () => {
     const {server} = await openProperty(buildProperty({currentStay: null}));
 
-    await press('Sign out now');
-    await press('Sign out');
+    await pressControl('Sign out now');
+    await pressControl('Sign out');
 
     expect(server.getRequests(SIGN_OUT_ROUTE)).toMatchObject([
       {body: {reservationId: null}},
@@ -163,8 +163,8 @@ describe('Sign out now', () => {
     const {server, networkMonitor} = await openProperty();
     server.setFault({type: 'unreachable'});
     await act(async () => networkMonitor.setConnected(false));
-    await press('Sign out now');
-    await press('Sign out');
+    await pressControl('Sign out now');
+    await pressControl('Sign out');
 
     server.setFault(null);
     await act(async () => networkMonitor.setConnected(true));
@@ -186,10 +186,10 @@ describe('Sign out now', () => {
 describe('Late checkout', () => {
   it('adds the hours of a shortcut to the departure', async () => {
     const {server} = await openProperty();
-    await press('Late checkout');
+    await pressControl('Late checkout');
 
-    await press('+2 h');
-    await press('Save');
+    await pressControl('+2 h');
+    await pressControl('Save');
 
     expect(server.getRequests(SET_LATE_CHECKOUT_ROUTE)).toMatchObject([
       {params: {id: STAY_ID}, body: {checkoutAt: '2027-01-10T13:00:00.000Z'}},
@@ -200,11 +200,11 @@ describe('Late checkout', () => {
     const {server} = await openProperty(
       buildProperty({timeZone: 'America/New_York'}),
     );
-    await press('Late checkout');
+    await pressControl('Late checkout');
 
     await pickDateTime(/^Date/, '2027-01-11');
     await pickDateTime(/^Time/, '14:30');
-    await press('Save');
+    await pressControl('Save');
 
     expect(server.getRequests(SET_LATE_CHECKOUT_ROUTE)).toMatchObject([
       {body: {checkoutAt: '2027-01-11T19:30:00.000Z'}},
@@ -217,9 +217,9 @@ describe('Late checkout', () => {
       {type: 'refuse', statusCode: 409, code: 'lateCheckoutOverlaps'},
       SET_LATE_CHECKOUT_ROUTE,
     );
-    await press('Late checkout');
+    await pressControl('Late checkout');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(
       /The next guest arrives before then/,
@@ -232,9 +232,9 @@ describe('Late checkout', () => {
       {type: 'delay', delayMs: REQUEST_TIMEOUT_MS},
       SET_LATE_CHECKOUT_ROUTE,
     );
-    await press('Late checkout');
-    await press('Save');
-    await press('Close');
+    await pressControl('Late checkout');
+    await pressControl('Save');
+    await pressControl('Close');
 
     server.setFault(
       {type: 'refuse', statusCode: 409, code: 'lateCheckoutOverlaps'},
@@ -251,10 +251,10 @@ describe('Late checkout', () => {
     const {server} = await openProperty(
       buildProperty({currentStay: buildStay({hasLateCheckout: true})}),
     );
-    await press('Late checkout');
+    await pressControl('Late checkout');
 
-    await press('Remove late checkout');
-    await press('Remove');
+    await pressControl('Remove late checkout');
+    await pressControl('Remove');
 
     expect(server.getRequests(REMOVE_LATE_CHECKOUT_ROUTE)).toHaveLength(1);
     expect(screen.getByText('Late checkout removed')).toBeOnTheScreen();
@@ -264,9 +264,9 @@ describe('Late checkout', () => {
     await openProperty(
       buildProperty({currentStay: buildStay({hasLateCheckout: true})}),
     );
-    await press('Late checkout');
+    await pressControl('Late checkout');
 
-    await press('Remove late checkout');
+    await pressControl('Remove late checkout');
 
     expect(screen.getByText('Remove the late checkout?')).toBeOnTheScreen();
     expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);

@@ -1,7 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {buildProperty} from '../../support/hostFactories';
 import {openPropertyDetail} from '../../support/openPropertyDetail';
-import {enterText, pickDateTime, press} from '../../support/renderPhoneApp';
+import {
+  enterText,
+  pickDateTime,
+  pressControl,
+} from '../../support/renderPhoneApp';
 import {TIME_ZONES} from '../../support/setupFactories';
 
 const UPDATE_ROUTE = 'PATCH /properties/:id';
@@ -10,18 +14,18 @@ async function openSettings(property = buildProperty()) {
   const {server} = await openPropertyDetail(property);
   server.setRoute('GET /time-zones', () => ({items: TIME_ZONES}));
   server.setRoute(UPDATE_ROUTE, () => property);
-  await press('Property settings');
+  await pressControl('Property settings');
   return server;
 }
 
 it('saves the time zone and both times', async () => {
   const server = await openSettings();
-  await press(/^Time zone/);
-  await press(/^New York/, 'radio');
+  await pressControl(/^Time zone/);
+  await pressControl(/^New York/, 'radio');
   await pickDateTime(/^Check-in time/, '16:00');
   await pickDateTime(/^Checkout time/, '10:00');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(server.getRequests(UPDATE_ROUTE)[0].body).toEqual({
     timeZone: 'America/New_York',
@@ -32,7 +36,7 @@ it('saves the time zone and both times', async () => {
 
 it('finds a time zone whatever its accents and spaces', async () => {
   await openSettings();
-  await press(/^Time zone/);
+  await pressControl(/^Time zone/);
 
   await enterText('Search', 'são paulo ');
 
@@ -42,7 +46,7 @@ it('finds a time zone whatever its accents and spaces', async () => {
 it('requires a missing time zone', async () => {
   const server = await openSettings(buildProperty({timeZone: null}));
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(
     screen.getByText('Choose the property’s time zone.'),
@@ -56,7 +60,7 @@ it('renames the property of a feed', async () => {
   const server = await openSettings(property);
   await enterText('Property name', ' Alfama Loft ');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(server.getRequests(UPDATE_ROUTE)).toMatchObject([
     {body: {name: 'Alfama Loft'}},
@@ -71,7 +75,7 @@ it('explains a change that would end the current stay', async () => {
   );
   await pickDateTime(/^Checkout time/, '08:00');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(/checkout in the past/)).toBeOnTheScreen();
 });
@@ -80,7 +84,7 @@ it('asks before it discards changes', async () => {
   await openSettings();
   await pickDateTime(/^Checkout time/, '10:00');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

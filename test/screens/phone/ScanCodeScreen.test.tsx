@@ -8,7 +8,7 @@ import {
 import {
   advanceTime,
   enterText,
-  press,
+  pressControl,
   renderPhoneApp,
 } from '../../support/renderPhoneApp';
 import {LINK_CODE} from '../../support/setupFactories';
@@ -21,7 +21,7 @@ async function openScanner(
   const phone = createLinkingPhone();
   phone.qrScanner.permission = permission;
   await renderPhoneApp(phone);
-  await press('Link TV');
+  await pressControl('Link TV');
   await advanceTime(100);
   return phone;
 }
@@ -80,7 +80,7 @@ describe('scanning', () => {
     await scanText(phone, LINK_URL);
     phone.server.setFault(null, PREVIEW_ROUTE);
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText('Code K7QM 4XTD')).toBeOnTheScreen();
   });
@@ -90,14 +90,14 @@ describe('without the camera', () => {
   it('opens the system settings when access is denied', async () => {
     const phone = await openScanner('denied');
 
-    await press('Open Settings');
+    await pressControl('Open Settings');
 
     expect(phone.openAppSettings).toHaveBeenCalled();
   });
 
   it('starts the camera after access is granted in the settings', async () => {
     const phone = await openScanner('denied');
-    await press('Open Settings');
+    await pressControl('Open Settings');
     phone.qrScanner.permission = 'granted';
 
     await returnToForeground();
@@ -126,7 +126,7 @@ describe('typing', () => {
     const {server} = await openScanner();
 
     await enterText('Code on the TV', 'k7qm 4xtd');
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(server.getRequests(PREVIEW_ROUTE)[0].body).toEqual({
       code: 'k7qm 4xtd',
@@ -137,7 +137,7 @@ describe('typing', () => {
     const {server} = await openScanner();
 
     await enterText('Code on the TV', 'K7QM');
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByText(/^Enter the 8 letters/)).toBeOnTheScreen();
     expect(server.getRequests(PREVIEW_ROUTE)).toEqual([]);
@@ -151,7 +151,7 @@ describe('typing', () => {
     );
 
     await enterText('Code on the TV', LINK_CODE);
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByText(/^No TV has this code/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue(LINK_CODE)).toBeOnTheScreen();

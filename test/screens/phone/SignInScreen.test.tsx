@@ -9,7 +9,7 @@ import {buildRun, RUN_ID} from '../../support/hostFactories';
 import {
   enterText,
   openUrl,
-  press,
+  pressControl,
   renderPhoneApp,
 } from '../../support/renderPhoneApp';
 
@@ -27,7 +27,7 @@ function createSignedOutPhone(initialUrl: string | null = null) {
 
 async function requestLink(email = 'host@example.com') {
   await enterText('E-mail', email);
-  await press('Send sign-in link');
+  await pressControl('Send sign-in link');
 }
 
 async function restartWithUrl(phone: Phone, url: string) {
@@ -84,7 +84,7 @@ describe('requesting a link', () => {
     const {server} = await renderPhoneApp(createSignedOutPhone());
     await requestLink();
 
-    await press('Send again');
+    await pressControl('Send again');
 
     expect(server.getRequests('POST /auth/magic')).toHaveLength(2);
   });
@@ -93,7 +93,7 @@ describe('requesting a link', () => {
     await renderPhoneApp(createSignedOutPhone());
     await requestLink('hots@example.com');
 
-    await press('Use another address');
+    await pressControl('Use another address');
 
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
       'hots@example.com',
@@ -145,7 +145,7 @@ describe('opening the mailed link', () => {
     await openUrl(phone, SIGN_IN_URL);
     phone.server.setFault(null);
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(
       await screen.findByRole('header', {name: 'Properties'}),

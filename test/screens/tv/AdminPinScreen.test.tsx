@@ -12,7 +12,7 @@ import {enterPin, performAdminGesture} from './adminSteps';
 import {
   advanceTime,
   getButton,
-  press,
+  pressControl,
   queryHeading,
   renderTvApp,
 } from './renderTvApp';
@@ -93,7 +93,7 @@ describe('PIN pad', () => {
     await performAdminGesture(createGuestHomeState());
     await enterPin('12');
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByLabelText('1 of 4 digits entered')).toBeOnTheScreen();
   });

@@ -13,7 +13,7 @@ import {
   advanceTime,
   getButton,
   listPreferredFocusLabels,
-  press,
+  pressControl,
   queryHeading,
 } from './renderTvApp';
 
@@ -61,7 +61,7 @@ describe('actions', () => {
     const {runtime} = await openAdmin({guestMode: false});
     jest.spyOn(runtime, 'previewGuestMode').mockReturnValue({when: 'now'});
 
-    await press('Guest mode', 'switch');
+    await pressControl('Guest mode', 'switch');
 
     expect(screen.getByText(/is signed out right away/)).toBeOnTheScreen();
   });
@@ -72,18 +72,18 @@ describe('actions', () => {
   ])('inverts guestMode=%p with "%s"', async (guestMode, confirmLabel) => {
     const {runtime} = await openAdmin({guestMode});
     const setGuestMode = jest.spyOn(runtime, 'setGuestMode');
-    await press('Guest mode', 'switch');
+    await pressControl('Guest mode', 'switch');
 
-    await press(confirmLabel);
+    await pressControl(confirmLabel);
 
     expect(setGuestMode.mock.calls).toEqual([[!guestMode]]);
   });
 
   it('keeps an account that the host confirms', async () => {
     await openAdmin();
-    await press('System accounts');
+    await pressControl('System accounts');
 
-    await press('owner@example.com', 'switch');
+    await pressControl('owner@example.com', 'switch');
 
     expect(
       screen.getByRole('switch', {name: 'owner@example.com'}),
@@ -93,7 +93,7 @@ describe('actions', () => {
   it('has no switch for the setup account', async () => {
     await openAdmin();
 
-    await press('System accounts');
+    await pressControl('System accounts');
 
     expect(screen.getByText('Setup account · always kept')).toBeOnTheScreen();
     expect(
@@ -105,7 +105,7 @@ describe('actions', () => {
     const {runtime} = await openAdmin();
     const openSystemSettings = jest.spyOn(runtime, 'openSystemSettings');
 
-    await press('TV settings');
+    await pressControl('TV settings');
 
     expect(openSystemSettings).toHaveBeenCalledTimes(1);
   });
@@ -114,7 +114,7 @@ describe('actions', () => {
     const {runtime} = await openAdmin();
     const releaseOwnership = jest.spyOn(runtime, 'releaseOwnership');
 
-    await press('Release ownership');
+    await pressControl('Release ownership');
 
     expect(listPreferredFocusLabels()).toEqual(['Cancel']);
     expect(releaseOwnership).not.toHaveBeenCalled();
@@ -123,9 +123,9 @@ describe('actions', () => {
   it('releases the ownership once it is confirmed', async () => {
     const {runtime} = await openAdmin();
     const releaseOwnership = jest.spyOn(runtime, 'releaseOwnership');
-    await press('Release ownership');
+    await pressControl('Release ownership');
 
-    await press('Release for good');
+    await pressControl('Release for good');
 
     expect(releaseOwnership).toHaveBeenCalledTimes(1);
   });
@@ -134,7 +134,7 @@ describe('actions', () => {
 describe('closing', () => {
   it('closes after two minutes without input, with a dialog open too', async () => {
     await openAdmin();
-    await press('System accounts');
+    await pressControl('System accounts');
 
     await advanceTime(INACTIVITY_TIMEOUT_MS);
 

@@ -6,7 +6,7 @@ import {
   createStayView,
 } from '../../../dev/fakes/tv/tvViewFactories';
 import {MINUTE_MS} from '../../../src/utils/timeUnits';
-import {advanceTime, getButton, press, renderTvApp} from './renderTvApp';
+import {advanceTime, getButton, pressControl, renderTvApp} from './renderTvApp';
 
 /** Renders Guest Home with 40 apps, and records each later render of a tile. */
 async function renderRecordedGrid() {
@@ -60,7 +60,7 @@ it('renders no tile when the stay is extended', async () => {
 it('renders no tile when a dialog opens', async () => {
   const {listRenderedTiles} = await renderRecordedGrid();
 
-  await press('Check out');
+  await pressControl('Check out');
 
   expect(listRenderedTiles()).toEqual([]);
 });

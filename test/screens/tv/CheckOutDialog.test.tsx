@@ -10,7 +10,7 @@ import {MINUTE_MS} from '../../../src/utils/timeUnits';
 import {
   getButton,
   listPreferredFocusLabels,
-  press,
+  pressControl,
   pressBackInDialog,
   queryHeading,
   renderTvApp,
@@ -20,7 +20,7 @@ async function openDialog(stay: Partial<StayView> = {}) {
   const tv = await renderTvApp(
     createGuestHomeState({stay: createStayView(stay)}),
   );
-  await press('Check out');
+  await pressControl('Check out');
   return {
     ...tv,
     checkOutNow: jest.spyOn(tv.runtime, 'checkOutNow'),
@@ -58,7 +58,7 @@ describe('Check out now', () => {
   it('first says that all TVs sign out', async () => {
     const {checkOutNow} = await openDialog();
 
-    await press('Check out now');
+    await pressControl('Check out now');
 
     expect(screen.getByText(/^All TVs here sign out/)).toBeOnTheScreen();
     expect(checkOutNow).not.toHaveBeenCalled();
@@ -67,24 +67,24 @@ describe('Check out now', () => {
   it('starts its confirmation on Cancel', async () => {
     await openDialog();
 
-    await press('Check out now');
+    await pressControl('Check out now');
 
     expect(listPreferredFocusLabels()).toEqual(['Cancel']);
   });
 
   it('submits once on a double Select', async () => {
     const {checkOutNow} = await openDialog();
-    await press('Check out now');
+    await pressControl('Check out now');
 
     fireEvent.press(getButton('Yes, check out'));
-    await press('Yes, check out');
+    await pressControl('Yes, check out');
 
     expect(checkOutNow).toHaveBeenCalledTimes(1);
   });
 
   it('returns to the options on Back', async () => {
     await openDialog();
-    await press('Check out now');
+    await pressControl('Check out now');
 
     await pressBackInDialog();
 
@@ -94,9 +94,9 @@ describe('Check out now', () => {
   it('shows a failure', async () => {
     const {runtime} = await openDialog();
     runtime.isFailing = true;
-    await press('Check out now');
+    await pressControl('Check out now');
 
-    await press('Yes, check out');
+    await pressControl('Yes, check out');
 
     expect(
       screen.getByText('That didn’t work. Please try again.'),
@@ -106,7 +106,7 @@ describe('Check out now', () => {
   it('says that only this TV signs out during an early check-in', async () => {
     await openDialog({hasArrived: false});
 
-    await press('Check out now');
+    await pressControl('Check out now');
 
     expect(screen.getByText(/^This TV signs out/)).toBeOnTheScreen();
   });
@@ -122,16 +122,16 @@ describe('Set checkout time', () => {
   it('starts on the current checkout', async () => {
     await openDialog({checkoutAtMs: Date.parse('2027-01-10T09:30:00Z')});
 
-    await press('Set checkout time');
+    await pressControl('Set checkout time');
 
     expect(listPreferredFocusLabels()).toEqual(['09:30']);
   });
 
   it('schedules the chosen time', async () => {
     const {scheduleCheckout} = await openDialog();
-    await press('Set checkout time');
+    await pressControl('Set checkout time');
 
-    await press('10:30');
+    await pressControl('10:30');
 
     expect(scheduleCheckout.mock.calls).toEqual([
       [Date.parse('2027-01-10T10:30:00Z')],
@@ -140,10 +140,10 @@ describe('Set checkout time', () => {
 
   it('schedules a time on another day', async () => {
     const {scheduleCheckout} = await openDialog();
-    await press('Set checkout time');
+    await pressControl('Set checkout time');
 
-    await press('Today', 'radio');
-    await press('22:00');
+    await pressControl('Today', 'radio');
+    await pressControl('22:00');
 
     expect(scheduleCheckout.mock.calls).toEqual([
       [Date.parse('2027-01-09T22:00:00Z')],

@@ -11,7 +11,7 @@ import {
   advanceTime,
   getButton,
   listPreferredFocusLabels,
-  press,
+  pressControl,
   queryHeading,
   renderTvApp,
 } from './renderTvApp';
@@ -164,7 +164,7 @@ describe('app grid', () => {
     const launchApp = jest.spyOn(runtime, 'launchApp');
 
     fireEvent.press(getButton('Netflix'));
-    await press('Netflix');
+    await pressControl('Netflix');
 
     expect(launchApp.mock.calls).toEqual([['com.netflix.ninja']]);
   });
@@ -173,7 +173,7 @@ describe('app grid', () => {
     const {runtime} = await renderTvApp(createGuestHomeState());
     runtime.isFailing = true;
 
-    await press('Hulu');
+    await pressControl('Hulu');
 
     expect(screen.getByText(/^Hulu couldn’t be opened/)).toBeOnTheScreen();
   });
@@ -205,7 +205,7 @@ describe('Wi-Fi, note and language', () => {
     const hostNote = 'Bins go out on Tuesday.\nCoffee is in the tin.';
     await renderTvApp(createGuestHomeState({stay: createStayView({hostNote})}));
 
-    await press('A note from your host');
+    await pressControl('A note from your host');
 
     expect(
       screen.getByText(hostNote, {normalizer: text => text}),
@@ -219,7 +219,7 @@ describe('Wi-Fi, note and language', () => {
         stay: createStayView({hostNote: 'Line\n'.repeat(15)}),
       }),
     );
-    await press('A note from your host');
+    await pressControl('A note from your host');
     fireEvent(
       screen.UNSAFE_getByType(ScrollView),
       'contentSizeChange',
@@ -227,7 +227,7 @@ describe('Wi-Fi, note and language', () => {
       390,
     );
 
-    await press('Read on');
+    await pressControl('Read on');
 
     expect(getButton('Back to the top')).toBeOnTheScreen();
   });
@@ -235,8 +235,8 @@ describe('Wi-Fi, note and language', () => {
   it('switches to the language that the guest chooses', async () => {
     await renderTvApp(createGuestHomeState());
 
-    await press('English');
-    await press('Deutsch', 'radio');
+    await pressControl('English');
+    await pressControl('Deutsch', 'radio');
 
     expect(queryHeading('Willkommen, Ana')).toBeOnTheScreen();
   });

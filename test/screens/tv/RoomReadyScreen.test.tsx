@@ -1,7 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {createRoomReadyState} from '../../../dev/fakes/tv/tvViewFactories';
 import {MINUTE_MS} from '../../../src/utils/timeUnits';
-import {advanceTime, press, queryHeading, renderTvApp} from './renderTvApp';
+import {
+  advanceTime,
+  pressControl,
+  queryHeading,
+  renderTvApp,
+} from './renderTvApp';
 
 it('summarizes the checkout', async () => {
   await renderTvApp(createRoomReadyState());
@@ -56,7 +61,7 @@ it('shifts its content each minute', async () => {
 it('says how long the sign-ins of an early check-in remain', async () => {
   await renderTvApp(createRoomReadyState());
 
-  await press('Start watching');
+  await pressControl('Start watching');
 
   expect(
     screen.getByText(/until the booking ends, Wed 11:00/),
@@ -70,9 +75,9 @@ it.each([
 ])('starts watching with "%s"', async (label, expectedKind) => {
   const {runtime} = await renderTvApp(createRoomReadyState());
   const startWatching = jest.spyOn(runtime, 'startWatching');
-  await press('Start watching');
+  await pressControl('Start watching');
 
-  await press(label);
+  await pressControl(label);
 
   expect(startWatching.mock.calls).toEqual([[expectedKind]]);
 });

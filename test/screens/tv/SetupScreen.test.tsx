@@ -9,22 +9,22 @@ import {
   advanceTime,
   getButton,
   listPreferredFocusLabels,
-  press,
+  pressControl,
   queryHeading,
   renderTvApp,
 } from './renderTvApp';
 
 async function openSetup() {
   const tv = await renderTvApp(createUnlinkedState());
-  await press('Set up');
-  await press('Skip demo');
+  await pressControl('Set up');
+  await pressControl('Skip demo');
   return tv;
 }
 
 async function requestMail(email: string) {
-  await press('Request setup by e-mail');
+  await pressControl('Request setup by e-mail');
   fireEvent.changeText(screen.getByLabelText('E-mail address'), email);
-  await press('Send');
+  await pressControl('Send');
 }
 
 it('shows the manual reminder on Unlinked Home', async () => {
@@ -44,7 +44,7 @@ it('starts Unlinked Home with the focus on Set up', async () => {
 describe('Demo', () => {
   it("plays on the TV's own apps", async () => {
     await renderTvApp(createUnlinkedState());
-    await press('Set up');
+    await pressControl('Set up');
 
     await advanceTime(SECOND_MS);
 
@@ -54,7 +54,7 @@ describe('Demo', () => {
 
   it.each([0, 3])('ends on the link code with %i apps', async appCount => {
     await renderTvApp(createUnlinkedState({apps: createAppViews(appCount)}));
-    await press('Set up');
+    await pressControl('Set up');
 
     for (let elapsedSeconds = 0; elapsedSeconds < 8; elapsedSeconds += 1) {
       await advanceTime(SECOND_MS);
@@ -86,7 +86,7 @@ describe('link code', () => {
     await openSetup();
     await advanceTime(10 * MINUTE_MS);
 
-    await press('New code');
+    await pressControl('New code');
 
     expect(screen.getByText('Expires in 10:00')).toBeOnTheScreen();
   });
@@ -95,7 +95,7 @@ describe('link code', () => {
     const {runtime} = await openSetup();
     runtime.isFailing = true;
 
-    await press('New code');
+    await pressControl('New code');
 
     expect(screen.getByText('Can’t reach Afterstay')).toBeOnTheScreen();
     expect(getButton('Try again')).toBeOnTheScreen();
@@ -145,8 +145,8 @@ describe('setup by e-mail', () => {
     await openSetup();
     await requestMail('host@');
 
-    await press('Cancel');
-    await press('Request setup by e-mail');
+    await pressControl('Cancel');
+    await pressControl('Request setup by e-mail');
 
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('host@');
   });

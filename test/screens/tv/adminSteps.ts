@@ -1,6 +1,6 @@
 import {ADMIN_HOLD_DURATION_MS} from '../../../src/hooks/tv/useAdminGesture';
 import type {TvViewState} from '../../../src/stores/TvViewState';
-import {press, renderTvApp} from './renderTvApp';
+import {pressControl, renderTvApp} from './renderTvApp';
 
 export async function performAdminGesture(state: TvViewState) {
   const tv = await renderTvApp(state);
@@ -10,6 +10,6 @@ export async function performAdminGesture(state: TvViewState) {
 
 export async function enterPin(digits: string) {
   for (const digit of digits) {
-    await press(digit);
+    await pressControl(digit);
   }
 }

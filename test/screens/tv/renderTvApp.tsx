@@ -68,7 +68,7 @@ export function queryHeading(name: string) {
   return screen.queryByRole('heading', {name});
 }
 
-export async function press(name: string, role = 'button') {
+export async function pressControl(name: string, role = 'button') {
   fireEvent.press(screen.getByRole(role, {name}));
   await advanceTime(0);
 }
