@@ -1,7 +1,10 @@
 import {FormikProvider, type FormikValues} from 'formik';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {ZodForm} from '../../hooks/phone/useZodForm';
+import type {Theme} from '../../themes/Theme';
+import {useStyles} from '../../themes/ThemeContext';
 import {AppText} from '../AppText';
 import {Banner} from './Banner';
 import {Button} from './Button';
@@ -23,6 +26,7 @@ export function FormSheet<Values extends FormikValues>({
   children,
 }: FormSheetProps<Values>): ReactElement {
   const {t} = useTranslation('host');
+  const styles = useStyles(createStyles);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const {dirty, isSubmitting} = form.formik;
   const hasUnsavedChanges = dirty && !isSubmitting;
@@ -32,7 +36,9 @@ export function FormSheet<Values extends FormikValues>({
     const keepEditing = (): void => setIsConfirmingDiscard(false);
     return (
       <Sheet title={t('unsaved.title')} onClose={keepEditing}>
-        <AppText tone="neutral">{t('unsaved.message')}</AppText>
+        <AppText tone="neutral" style={styles.message}>
+          {t('unsaved.message')}
+        </AppText>
         <Button
           label={t('unsaved.discard')}
           variant="danger"
@@ -62,3 +68,8 @@ export function FormSheet<Values extends FormikValues>({
     </Sheet>
   );
 }
+
+const createStyles = ({spacing}: Theme) =>
+  StyleSheet.create({
+    message: {paddingHorizontal: spacing.xs},
+  });
