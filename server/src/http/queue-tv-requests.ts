@@ -1,3 +1,4 @@
+import {setImmediate as waitForNextIteration} from 'node:timers/promises';
 import {RouteConfig} from '@nestjs/platform-fastify';
 import type {FastifyReply, onRouteHookHandler} from 'fastify';
 import pLimit, {type LimitFunction} from 'p-limit';
@@ -31,6 +32,9 @@ export function createRequestQueue(
   databasePoolSize: number,
 ): onRouteHookHandler {
   const limit = pLimit(Math.floor(databasePoolSize * POOL_SHARE));
+  // Node accepts one connection in each event loop iteration. If an iteration started several
+  // requests, a busy instance would accept too slowly for the TVs that are reconnecting.
+  const limitStarts = pLimit(1);
   const endTurnByReply = new WeakMap<FastifyReply, () => void>();
   return route => {
     const {config, handler} = route;
@@ -40,6 +44,7 @@ export function createRequestQueue(
     route.handler = async function (request, reply) {
       const endTurn = await waitForTurn(limit);
       endTurnByReply.set(reply, endTurn);
+      await limitStarts(() => waitForNextIteration());
       try {
         // A TV that has stopped waiting repeats its request.
         return reply.raw.destroyed
