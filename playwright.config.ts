@@ -1,6 +1,7 @@
 import {defineConfig} from '@playwright/test';
 import which from 'which';
 
+/** The workers' servers listen on the ports that follow it. */
 const previewPort = Number(process.env.PREVIEW_PORT ?? 4173);
 const viteOptions = '--config dev/preview/vite.config.mts --logLevel warn';
 const executablePath =

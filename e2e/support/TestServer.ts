@@ -1,5 +1,4 @@
 import {expect} from '@playwright/test';
-import getPort from 'get-port';
 import {spawn, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {DevServerClient} from '../../dev/DevServerClient';
@@ -7,6 +6,8 @@ import {DevServerClient} from '../../dev/DevServerClient';
 const START_TIMEOUT_MS = 90_000;
 
 interface TestServerOptions {
+  /** Outside the ephemeral range, from which any other socket could take it during the start. */
+  port: number;
   /** The server recreates this database when it starts. */
   databaseName: string;
   hasSeed: boolean;
@@ -28,11 +29,11 @@ export class TestServer {
   }
 
   static async start({
+    port,
     databaseName,
     hasSeed,
     providerBaseUrls,
   }: TestServerOptions) {
-    const port = await getPort();
     const child = spawn(
       process.execPath,
       ['-r', 'ts-node/register', 'dev/main.ts'],
@@ -49,9 +50,15 @@ export class TestServer {
       },
     );
     const server = new TestServer(`http://localhost:${port}`, child);
-    await expect(
-      async () => child.exitCode ?? (await server.dev.getState()),
-    ).toPass({timeout: START_TIMEOUT_MS, intervals: [100]});
+    try {
+      await expect(
+        async () => child.exitCode ?? (await server.dev.getState()),
+      ).toPass({timeout: START_TIMEOUT_MS, intervals: [100]});
+    } catch (error) {
+      // The worker's next server needs the port.
+      child.kill('SIGKILL');
+      throw error;
+    }
     expect(child.exitCode, 'exit code of the server').toBeNull();
     return server;
   }

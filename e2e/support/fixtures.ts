@@ -83,8 +83,10 @@ export const test = baseTest.extend<Fixtures>({
     provide,
     {parallelIndex},
   ) => {
+    const port = Number(new URL(baseURL!).port) + 1 + parallelIndex;
     const server = await TestServer.start({
-      databaseName: `afterstay_e2e_${new URL(baseURL!).port}_${parallelIndex}`,
+      port,
+      databaseName: `afterstay_e2e_${port}`,
       hasSeed,
       providerBaseUrls: {hostaway: hostaway.origin, apaleo: apaleo.origin},
     });

@@ -55,8 +55,8 @@ export abstract class FakeProviderServer {
     return String(unitId);
   }
 
-  async start(port = 0): Promise<this> {
-    await once(this.server.listen(port, '127.0.0.1'), 'listening');
+  async start(): Promise<this> {
+    await once(this.server.listen(0, '127.0.0.1'), 'listening');
     this.origin = `http://127.0.0.1:${(this.server.address() as AddressInfo).port}`;
     return this;
   }
