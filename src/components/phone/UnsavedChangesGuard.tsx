@@ -4,8 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ConfirmDialog} from './ConfirmDialog';
+import {DiscardChangesDialog} from './DiscardChangesDialog';
 
 /** Asks before the screen closes by any means: its button, a swipe or Android's Back. */
 export function UnsavedChangesGuard({
@@ -13,7 +12,6 @@ export function UnsavedChangesGuard({
 }: {
   hasUnsavedChanges: boolean;
 }): ReactElement | null {
-  const {t} = useTranslation('host');
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -24,14 +22,8 @@ export function UnsavedChangesGuard({
 
   return (
     blockedAction && (
-      <ConfirmDialog
-        icon="pencil-off-outline"
-        title={t('unsaved.title')}
-        message={t('unsaved.message')}
-        confirmLabel={t('unsaved.discard')}
-        cancelLabel={t('unsaved.keepEditing')}
-        isDestructive
-        onConfirm={() => navigation.dispatch(blockedAction)}
+      <DiscardChangesDialog
+        onDiscard={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />
     )

@@ -64,6 +64,26 @@ it('returns to the provider list', async () => {
   expect(screen.getByRole('button', {name: ICAL.name})).toBeOnTheScreen();
 });
 
+describe('a change of provider after typing', () => {
+  it('keeps the typed values when it is declined', async () => {
+    await fillHostawayForm();
+
+    await pressControl('Booking system, Hostaway');
+    await pressControl('Keep editing');
+
+    expect(screen.getByLabelText('Account ID')).toHaveDisplayValue(' 12345 ');
+  });
+
+  it('returns to the provider list when it is confirmed', async () => {
+    await fillHostawayForm();
+
+    await pressControl('Booking system, Hostaway');
+    await pressControl('Discard');
+
+    expect(screen.getByRole('button', {name: ICAL.name})).toBeOnTheScreen();
+  });
+});
+
 describe('Test', () => {
   it('reports what it found', async () => {
     await fillHostawayForm();

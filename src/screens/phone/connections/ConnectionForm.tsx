@@ -1,11 +1,12 @@
 import {setNestedObjectValues} from 'formik';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
 import type {Provider} from '../../../api/generated';
 import {Banner} from '../../../components/phone/Banner';
 import {Button} from '../../../components/phone/Button';
 import {Columns} from '../../../components/phone/Columns';
+import {DiscardChangesDialog} from '../../../components/phone/DiscardChangesDialog';
 import {FormScreen} from '../../../components/phone/FormScreen';
 import {Note} from '../../../components/phone/Note';
 import {PropertyTimeFields} from '../../../components/phone/PropertyTimeFields';
@@ -31,6 +32,7 @@ export function ConnectionForm({
 }: ConnectionFormProps): ReactElement {
   const {t} = useTranslation('setup');
   const form = useConnectionForm(provider);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   return (
     <FormScreen
       title={t('addConnection.title')}
@@ -41,7 +43,11 @@ export function ConnectionForm({
         label={t('link.connection')}
         valueLabel={provider.name}
         icon="pencil-outline"
-        onPress={onChangeProvider}
+        onPress={
+          form.formik.dirty
+            ? () => setIsConfirmingDiscard(true)
+            : onChangeProvider
+        }
       />
       <CredentialFields provider={provider} />
       {provider.requiresProperty && (
@@ -59,6 +65,12 @@ export function ConnectionForm({
         icon="shield-lock-outline"
         message={t('addConnection.privacy')}
       />
+      {isConfirmingDiscard && (
+        <DiscardChangesDialog
+          onDiscard={onChangeProvider}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </FormScreen>
   );
 }
