@@ -13,7 +13,7 @@ const ARRIVAL_LEAD_MS = HOUR_MS;
 /** Lets the TVs finish their pass when the next arrival is near, or the checkout is backdated. */
 const MINIMUM_SILENCE_MS = 5 * MINUTE_MS;
 
-/** Skips the runs of a property that is being deleted. */
+/** Skips the runs of a property that is being deleted, and the TVs that are reporting or being unlinked. */
 const CLAIM_SILENT_RUNS_SQL = `
   WITH silent_run AS (
     SELECT run.id, property_id FROM checkout_run run JOIN property ON property.id = property_id
@@ -26,11 +26,15 @@ const CLAIM_SILENT_RUNS_SQL = `
       ))
     LIMIT ${BATCH_RUN_COUNT}
     FOR KEY SHARE OF property SKIP LOCKED FOR NO KEY UPDATE OF run SKIP LOCKED
+  ), locked_part AS (
+    SELECT run_id, device_id, property_id FROM run_device JOIN silent_run ON silent_run.id = run_id
+    WHERE result = 'pending' AND NOT is_silence_alerted
+    FOR NO KEY UPDATE OF run_device SKIP LOCKED
   ), silent_part AS (
-    UPDATE run_device SET is_silence_alerted = true
-    FROM silent_run
-    WHERE run_id = silent_run.id AND result = 'pending' AND NOT is_silence_alerted
-    RETURNING run_id, property_id, room_label
+    UPDATE run_device part SET is_silence_alerted = true
+    FROM locked_part
+    WHERE part.run_id = locked_part.run_id AND part.device_id = locked_part.device_id
+    RETURNING part.run_id, property_id, room_label
   )
   SELECT run_id AS "runId", property.id AS "propertyId", property.host_id AS "hostId",
     array_remove(array_agg(room_label ORDER BY room_label), NULL) AS "roomLabels"

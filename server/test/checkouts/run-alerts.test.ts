@@ -1,4 +1,5 @@
 import {describe, expect, it} from 'vitest';
+import {withdrawDevices} from '../../src/checkouts/run-withdrawal';
 import {
   ANA,
   createRental,
@@ -105,6 +106,17 @@ describe('TVs that have not reported (rule 17)', () => {
       expect(await listAlerts()).toMatchObject(expectedAlerts);
     },
   );
+
+  it('are alerted without waiting for a TV that an unlink has locked', async () => {
+    const {tv, listAlerts} = await createRentalAtCheckout(server);
+
+    await server.dataSource.transaction(async manager => {
+      await withdrawDevices(manager, [tv.id]);
+      await runDueWorkAt(server, DAY_AFTER_CHECKOUT);
+    });
+
+    expect(await listAlerts()).toMatchObject([{roomLabels: ['Bedroom']}]);
+  });
 
   it('do not alert again after 24 hours', async () => {
     const {bookStay} = await createRentalAtCheckout(server);
