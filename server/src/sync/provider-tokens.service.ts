@@ -2,6 +2,7 @@ import {setTimeout as delay} from 'node:timers/promises';
 import {Injectable, type OnModuleInit} from '@nestjs/common';
 import {DataSource} from 'typeorm';
 import {z} from 'zod';
+import {lockHost} from '../auth/lock-host';
 import type {
   AccessToken,
   TokenStore,
@@ -78,20 +79,20 @@ export class ProviderTokensService implements OnModuleInit {
     }
   }
 
-  private async tryLock({
-    hostId,
-    accountDigest,
-    key,
-  }: TokenId): Promise<boolean> {
-    const rows = await this.dataSource.query<unknown[]>(
-      `INSERT INTO provider_token (host_id, account_digest, key, locked_until)
-       VALUES ($1, $2, $3, now() + interval '${LOCK_DURATION}')
-       ON CONFLICT (host_id, account_digest, key) DO UPDATE SET locked_until = excluded.locked_until
-       WHERE provider_token.locked_until <= now()
-       RETURNING key`,
-      [hostId, accountDigest, key],
-    );
-    return rows.length > 0;
+  /** Throws 404 when the host's account has been deleted. */
+  private tryLock({hostId, accountDigest, key}: TokenId): Promise<boolean> {
+    return this.dataSource.transaction(async manager => {
+      await lockHost(manager, hostId);
+      const rows = await manager.query<unknown[]>(
+        `INSERT INTO provider_token (host_id, account_digest, key, locked_until)
+         VALUES ($1, $2, $3, now() + interval '${LOCK_DURATION}')
+         ON CONFLICT (host_id, account_digest, key) DO UPDATE SET locked_until = excluded.locked_until
+         WHERE provider_token.locked_until <= now()
+         RETURNING key`,
+        [hostId, accountDigest, key],
+      );
+      return rows.length > 0;
+    });
   }
 
   /** Deletes the tokens of credentials that were tested and never saved. It skips those that an account's deletion has locked. */

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, it, vi} from 'vitest';
 import {PinoLogger} from '../../src/http/pino-logger';
 import {blockWrites} from '../support/block-writes';
-import {createProperty} from '../support/factories';
+import {createProperty, signInHost} from '../support/factories';
 import {
   createSourceStay,
   FakeBookingSource,
@@ -208,6 +208,22 @@ describe.each([
       ]);
     },
   );
+});
+
+it('answers a credential test with 404 when the account is deleted before its token is stored', async () => {
+  const host = await signInHost(server);
+  vi.spyOn(source, 'readSnapshot').mockImplementationOnce(async context => {
+    await server.request('DELETE', '/account', host);
+    await context.tokenStore.updateToken('key', vi.fn());
+    throw new Error('updateToken resolved for a deleted account');
+  });
+
+  const response = await server.request('POST', '/connections/test', {
+    token: host.token,
+    body: {provider: source.description.id, credential: {apiKey: 'key'}},
+  });
+
+  expect(response.status).toBe(404);
 });
 
 it('keeps the link of a TV that moves to another connection while its former one is deleted', async () => {
