@@ -122,6 +122,8 @@ export interface ProviderDescription {
 /** A read-only view of one booking system. Methods throw `BookingSourceError`. */
 export interface BookingSource {
   readonly description: ProviderDescription;
+  /** Whether `readRecentStays` can return any stay. */
+  readonly canReadRecentStays?: boolean;
   /** Validates typed input and returns the normalized form that is stored. */
   parseCredential(input: Credential): Credential;
   /** Equal for credentials of one account. It can be a secret: store only its digest. */

@@ -34,6 +34,13 @@ export interface SyncLease {
   hasWebhook: boolean;
 }
 
+export interface SyncRequest {
+  connectionId: string;
+  provider: string;
+  /** The request's sequence number on its connection. */
+  requestNumber: number;
+}
+
 /**
  * Decides which instance syncs a connection. Requests are a counter on the connection's row, so
  * a burst costs one sync, and a request stays owed until a sync that began after it has ended.
@@ -42,19 +49,20 @@ export interface SyncLease {
 export class SyncQueue {
   constructor(private readonly dataSource: DataSource) {}
 
-  /** Returns the request's sequence number, or null when no connection matches. */
+  /** Returns null when no connection matches. */
   async requestSync(
     where: {id: string; hostId: string} | {webhookToken: string},
-  ): Promise<{connectionId: string; requestNumber: number} | null> {
+  ): Promise<SyncRequest | null> {
     const result = await this.dataSource
       .createQueryBuilder()
       .update(Connection)
       .set({syncRequestCount: () => 'sync_request_count + 1'})
       .where(where)
-      .returning('id AS "connectionId", sync_request_count AS "requestNumber"')
+      .returning(
+        'id AS "connectionId", provider, sync_request_count AS "requestNumber"',
+      )
       .execute();
-    const rows = result.raw as {connectionId: string; requestNumber: number}[];
-    return rows[0] ?? null;
+    return (result.raw as SyncRequest[])[0] ?? null;
   }
 
   /**

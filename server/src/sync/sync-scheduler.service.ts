@@ -13,7 +13,11 @@ import {Ticker} from '../clock/ticker';
 import {ApiException, createNotFoundException} from '../common/api-exception';
 import {getNextClaimLimit, INITIAL_CLAIM_LIMIT} from './claim-limit';
 import {RecentChangesService} from './recent-changes.service';
-import {type SyncLease, SyncQueue} from './sync-queue.service';
+import {
+  type SyncLease,
+  SyncQueue,
+  type SyncRequest,
+} from './sync-queue.service';
 import {SyncRunner} from './sync-runner.service';
 
 const CLAIM_INTERVAL_MS = 1000;
@@ -61,7 +65,7 @@ export class SyncScheduler implements OnModuleInit, BeforeApplicationShutdown {
     if (request === null) {
       throw createNotFoundException('Webhook');
     }
-    const task = this.handleWebhook(request.connectionId).finally(() =>
+    const task = this.handleWebhook(request).finally(() =>
       this.activeWebhooks.delete(task),
     );
     this.activeWebhooks.add(task);
@@ -96,9 +100,14 @@ export class SyncScheduler implements OnModuleInit, BeforeApplicationShutdown {
     }
   }
 
-  private async handleWebhook(connectionId: string): Promise<void> {
+  private async handleWebhook({
+    connectionId,
+    provider,
+  }: SyncRequest): Promise<void> {
     try {
-      await this.recentChanges.importRecentChanges(connectionId);
+      if (this.registry.findSource(provider)?.canReadRecentStays) {
+        await this.recentChanges.importRecentChanges(connectionId);
+      }
       await this.startRequestedSync(connectionId);
     } catch (error) {
       // The sync stays requested, and a later tick claims it.

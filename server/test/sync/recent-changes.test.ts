@@ -1,10 +1,11 @@
-import {describe, expect, it} from 'vitest';
+import {describe, expect, it, onTestFinished, vi} from 'vitest';
 import {Connection} from '../../src/connections/connection.entity';
 import {
   MIN_PROPERTY_COUNT,
   RecentChangesService,
 } from '../../src/sync/recent-changes.service';
 import {SyncQueue} from '../../src/sync/sync-queue.service';
+import {FakeBeds24Server} from '../booking-sources/fakes/fake-beds24-server';
 import {FakeHostawayServer} from '../booking-sources/fakes/fake-hostaway-server';
 import type {FakeRequest} from '../booking-sources/fakes/fake-provider.types';
 import {useProviderServer} from './booking-fixtures';
@@ -131,6 +132,22 @@ describe('a webhook', () => {
     await waitForSyncs(server);
 
     expect(hostaway.requests).toHaveLength(2);
+  });
+
+  it('starts no import for a provider that cannot list recent changes', async () => {
+    const beds24 = await startProvider(sources, new FakeBeds24Server());
+    const connection = await connectProvider(server, beds24);
+    const importSpy = vi.spyOn(
+      server.app.get(RecentChangesService),
+      'importRecentChanges',
+    );
+    onTestFinished(() => importSpy.mockRestore());
+
+    const response = await server.request('POST', connection.webhookPath);
+    await waitForSyncs(server);
+
+    expect(response.status).toBe(200);
+    expect(importSpy).not.toHaveBeenCalled();
   });
 });
 

@@ -35,12 +35,14 @@ const credentialValueSchema = z
 
 export class ApiBookingSource implements BookingSource {
   readonly description: ProviderDescription;
+  readonly canReadRecentStays: boolean;
 
   constructor(
     private readonly provider: ApiProvider,
     private readonly options: TransportOptions,
   ) {
     this.description = provider.description;
+    this.canReadRecentStays = provider.listRecentBookings !== undefined;
   }
 
   parseCredential(input: Credential): Credential {
