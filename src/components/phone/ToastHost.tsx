@@ -9,7 +9,8 @@ import {useStyles} from '../../themes/ThemeContext';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 
-const TOAST_DURATION_MS = 4_000;
+/** An error is unexpected and has two sentences, so it takes longer to notice and read. */
+const DURATION_MS_BY_TONE = {success: 4_000, error: 10_000};
 /** Clears the tab bar and a screen's main button. */
 const TOAST_BOTTOM_DP = 84;
 
@@ -23,7 +24,7 @@ export function ToastHost(): ReactElement | null {
       return;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    const timer = setTimeout(hideToast, DURATION_MS_BY_TONE[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast, hideToast]);
 

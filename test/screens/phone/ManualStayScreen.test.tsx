@@ -92,18 +92,31 @@ describe('adding', () => {
     expect(screen.getByText(/overlaps these dates/)).toBeOnTheScreen();
   });
 
-  it('reports a save that fails after the form was closed', async () => {
-    const server = await openNewStay();
-    server.setFault({type: 'delay', delayMs: REQUEST_TIMEOUT_MS}, CREATE_ROUTE);
-    await pressControl('Save');
+  describe('a save that fails after the form was closed', () => {
+    const FAILURE_MESSAGE =
+      /^Your last action failed\. Afterstay can’t be reached/;
 
-    await pressControl('Close');
-    await advanceTime(REQUEST_TIMEOUT_MS / 2);
-    await advanceTime(REQUEST_TIMEOUT_MS / 2);
+    beforeEach(async () => {
+      const server = await openNewStay();
+      server.setFault(
+        {type: 'delay', delayMs: REQUEST_TIMEOUT_MS},
+        CREATE_ROUTE,
+      );
+      await pressControl('Save');
+      await pressControl('Close');
+      await advanceTime(REQUEST_TIMEOUT_MS / 2);
+      await advanceTime(REQUEST_TIMEOUT_MS / 2);
+    });
 
-    expect(
-      screen.getByText(/^Your last action failed\. Afterstay can’t be reached/),
-    ).toBeOnTheScreen();
+    it('is reported', () => {
+      expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+    });
+
+    it('stays on the screen long enough to be read', async () => {
+      await advanceTime(8_000);
+
+      expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+    });
   });
 
   it('first asks for a missing time zone', async () => {
