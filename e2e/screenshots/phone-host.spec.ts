@@ -184,6 +184,44 @@ for (const {locale: language, hostTexts: texts} of LOCALES) {
       await captureState(phone, 'tv-problems', texts.device.droppedUploads);
     });
 
+    test('late checkout removal', async ({openSamplePhone}) => {
+      const phone = await openSamplePhone(
+        language,
+        `properties/${propertyWithProblems.id}`,
+      );
+      await phone.tapButton(texts.lateCheckout.title);
+      await phone.tapButton(texts.lateCheckout.remove);
+      await captureState(
+        phone,
+        'property-late-checkout-removal',
+        texts.lateCheckout.removeMessage,
+      );
+    });
+
+    test('a failure after its sheet closed', async ({openSamplePhone}) => {
+      const phone = await openSamplePhone(
+        language,
+        `properties/${harbourHouse.id}`,
+      );
+      const heldRoute = new Promise<Route>(resolve =>
+        phone.page.route('**/late-checkout', resolve),
+      );
+      await phone.tapButton(texts.lateCheckout.title);
+      await phone.tapButton(texts.actions.save);
+      await phone.tapButton(texts.actions.close);
+
+      const json = {statusCode: 409, code: 'lateCheckoutOverlaps', message: ''};
+      await (await heldRoute).fulfill({status: 409, json});
+      await captureState(
+        phone,
+        'property-failure-toast',
+        texts.states.commandFailed.replace(
+          '{{reason}}',
+          texts.errors.lateCheckoutOverlaps,
+        ),
+      );
+    });
+
     test('TV', async ({openSamplePhone}) => {
       const phone = await openSamplePhone(
         language,

@@ -117,6 +117,17 @@ test('Check Out with 10 minutes left', async ({tv}) => {
   await tv.captureScreen('check-out-imminent');
 });
 
+test('Check Out during an early check-in', async ({tv}) => {
+  await tv.renderState(
+    createGuestHomeState({
+      stay: createStayView({hasArrived: false, guestFirstName: null}),
+    }),
+  );
+  await tv.selectControl('Check out');
+  await tv.selectControl('Check out now');
+  await tv.captureScreen('check-out-early-check-in');
+});
+
 test('Start watching', async ({tv}) => {
   await tv.renderState(createRoomReadyState());
   await tv.selectControl('Start watching');
