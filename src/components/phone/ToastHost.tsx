@@ -31,7 +31,10 @@ export function ToastHost(): ReactElement | null {
   return (
     toast && (
       <View style={[styles.host, {bottom: insets.bottom + TOAST_BOTTOM_DP}]}>
-        <Animated.View entering={FadeInDown} role="status" style={styles.toast}>
+        <Animated.View
+          entering={FadeInDown}
+          role="status"
+          style={[styles.toast, toast.tone === 'error' && styles.errorToast]}>
           <Icon
             name={toast.tone === 'error' ? 'alert-circle' : 'check-circle'}
             tone={toast.tone}
@@ -67,5 +70,6 @@ const createStyles = ({colors, spacing}: Theme) =>
       borderRadius: spacing.xl,
       boxShadow: `0 6px 24px -8px ${colors.surface.scrim}`,
     },
+    errorToast: {borderColor: colors.tones.error.text},
     message: {flexShrink: 1},
   });
