@@ -1,7 +1,9 @@
 import {setImmediate as waitForNextIteration} from 'node:timers/promises';
+import {HttpStatus} from '@nestjs/common';
 import {RouteConfig} from '@nestjs/platform-fastify';
 import type {FastifyReply, onRouteHookHandler} from 'fastify';
 import pLimit, {type LimitFunction} from 'p-limit';
+import type {ApiErrorDto} from './api-error.dto';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -11,6 +13,14 @@ declare module 'fastify' {
 
 /** The rest of the pool stays free for hosts, webhooks and periodic tasks. */
 const POOL_SHARE = 0.75;
+/** A few seconds of work. A request behind more would reach the TV's timeout, which also closes its connection. */
+export const MAX_QUEUE_LENGTH = 1000;
+
+const QUEUE_FULL_ERROR: ApiErrorDto = {
+  statusCode: HttpStatus.SERVICE_UNAVAILABLE,
+  code: 'overloaded',
+  message: `${MAX_QUEUE_LENGTH} TV requests are waiting; retry later`,
+};
 
 /** Makes a route's requests wait in the instance's queue of TV requests. */
 export function QueueRequests(): MethodDecorator {
@@ -42,6 +52,9 @@ export function createRequestQueue(
       return;
     }
     route.handler = async function (request, reply) {
+      if (limit.pendingCount >= MAX_QUEUE_LENGTH) {
+        return reply.status(QUEUE_FULL_ERROR.statusCode).send(QUEUE_FULL_ERROR);
+      }
       const endTurn = await waitForTurn(limit);
       endTurnByReply.set(reply, endTurn);
       await limitStarts(() => waitForNextIteration());

@@ -21,6 +21,16 @@ export const FAILED_PASS = {
 
 export const SKIPPED_PASS = {outcome: 'skipped', apps: [], accounts: null};
 
+export const IDLE_HEARTBEAT = {
+  appVersion: '1.0.0',
+  state: 'idle',
+  activeStayId: null,
+  isClearRequired: false,
+  updateDeferred: false,
+  missingRights: [],
+  droppedUploadCount: 0,
+};
+
 /** Makes a TV's requests. The values default to those of a healthy TV at the server's time. */
 export class TvClient {
   constructor(
@@ -72,13 +82,7 @@ export class TvClient {
 
   sendHeartbeat(values = {}) {
     return this.request('POST', 'heartbeat', {
-      appVersion: '1.0.0',
-      state: 'idle',
-      activeStayId: null,
-      isClearRequired: false,
-      updateDeferred: false,
-      missingRights: [],
-      droppedUploadCount: 0,
+      ...IDLE_HEARTBEAT,
       ...values,
     });
   }
