@@ -52,7 +52,8 @@ export function createRequestQueue(
       return;
     }
     route.handler = async function (request, reply) {
-      if (limit.pendingCount >= MAX_QUEUE_LENGTH) {
+      // A TV keeps a refused write and repeats it, but a refused read leaves its schedule outdated.
+      if (request.method !== 'GET' && limit.pendingCount >= MAX_QUEUE_LENGTH) {
         return reply.status(QUEUE_FULL_ERROR.statusCode).send(QUEUE_FULL_ERROR);
       }
       const endTurn = await waitForTurn(limit);

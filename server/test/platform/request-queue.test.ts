@@ -1,4 +1,4 @@
-import {expect, it} from 'vitest';
+import {describe, expect, it} from 'vitest';
 import {MAX_QUEUE_LENGTH} from '../../src/http/queue-tv-requests';
 import {blockWrites} from '../support/block-writes';
 import {createRental} from '../support/rental';
@@ -26,24 +26,55 @@ it('answers a host while more TV requests wait than the pool has connections', a
   );
 });
 
-it('refuses TV requests with 503 while the queue is full', async () => {
-  const {tv} = await createRental(server);
-  const devices = await blockWrites(server, 'device');
-  // Injected, because this many sockets can exceed the open-file limit.
-  const heartbeats = Array.from(
-    {length: MAX_QUEUE_LENGTH + REQUEST_COUNT},
-    () =>
+describe('a full queue', () => {
+  /** Returns when the server has refused a heartbeat. */
+  async function fillQueue() {
+    const {tv} = await createRental(server);
+    const devices = await blockWrites(server, 'device');
+    // Injected, because this many sockets can exceed the open-file limit.
+    const injectRequest = (
+      method: 'GET' | 'POST',
+      path: string,
+      payload?: object,
+    ) =>
       server.app.inject({
-        method: 'POST',
-        url: `/devices/${tv.id}/heartbeat`,
+        method,
+        url: `/devices/${tv.id}/${path}`,
         headers: {authorization: `Bearer ${tv.token}`},
-        payload: IDLE_HEARTBEAT,
-      }),
-  );
+        payload,
+      });
+    const heartbeats = Array.from(
+      {length: MAX_QUEUE_LENGTH + REQUEST_COUNT},
+      () => injectRequest('POST', 'heartbeat', IDLE_HEARTBEAT),
+    );
+    await Promise.race(heartbeats);
 
-  const firstResponse = await Promise.race(heartbeats);
-  await devices.releaseLock();
-  await Promise.all(heartbeats);
+    return {
+      injectRequest,
+      async drainQueue() {
+        await devices.releaseLock();
+        await Promise.all(heartbeats);
+      },
+    };
+  }
 
-  expect(firstResponse.statusCode).toBe(503);
+  it('refuses a write with 503', async () => {
+    const {injectRequest, drainQueue} = await fillQueue();
+
+    const response = await injectRequest('POST', 'heartbeat', IDLE_HEARTBEAT);
+    await drainQueue();
+
+    expect(response.statusCode).toBe(503);
+  });
+
+  it('admits a schedule request', async () => {
+    const {injectRequest, drainQueue} = await fillQueue();
+
+    const response = injectRequest('GET', 'schedule');
+    // Requests reach the queue in order, so this refusal follows the schedule request's arrival.
+    await injectRequest('POST', 'heartbeat', IDLE_HEARTBEAT);
+    await drainQueue();
+
+    expect((await response).statusCode).toBe(200);
+  });
 });
