@@ -90,6 +90,23 @@ describe('"Check out now" (rule 7)', () => {
     expect(tv.view.screen).toBe('roomReady');
   });
 
+  it("stays the checkout while it is queued, so the host's later sign-out spares the next viewer", async () => {
+    const ana = createStay('Ana', -5, 15);
+    const tv = await startLinkedTv([ana]);
+    tv.server.setFault({type: 'unreachable'}, TV_ROUTES.createOverride);
+    await tv.runCommand(runtime => runtime.checkOutNow());
+    await tv.runCommand(runtime => runtime.startWatching('justWatching'));
+    tv.device.signIn(NETFLIX);
+    await tv.advanceToHour(1);
+
+    await tv.updateSchedule({
+      stays: [{...ana, checkoutAt: getInstant(1), trigger: 'host'}],
+      activation: {id: ana.runId, stayId: null},
+    });
+
+    expect(tv.signIns).toEqual([NETFLIX]);
+  });
+
   it('follows another TV of the property', async () => {
     const ana = createStay('Ana', -5, 15);
     const tv = await startLinkedTv([ana]);

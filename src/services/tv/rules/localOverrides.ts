@@ -12,7 +12,11 @@ export function applyLocalOverrides(
 ): StoredStay {
   const ownOverrides = overrides.filter(({stayId}) => stayId === stay.id);
   if (isEndedElsewhere(stay, ownOverrides, serverTimeMs)) {
-    return stay;
+    // The earlier of the two ends counts, as it will on the server.
+    const lastOverride = ownOverrides.slice(-1)[0];
+    return lastOverride?.source === 'guestNow'
+      ? applyOverride(stay, lastOverride, nowMs)
+      : stay;
   }
   return ownOverrides.reduce(
     (current, override) => applyOverride(current, override, nowMs),
