@@ -92,6 +92,20 @@ describe("the TV's storage", () => {
     expect(tv.view.stay?.id).toBe(mateo.id);
   });
 
+  it('holds a result before the server receives it', async () => {
+    const tv = await startLinkedTv([ana]);
+    const setItem = tv.storage.setItem.bind(tv.storage);
+    tv.storage.setItem = (key, value) =>
+      value.includes('"outcome":"cleared"')
+        ? new Promise(() => {})
+        : setItem(key, value);
+
+    await tv.advanceToHour(2);
+
+    expect(tv.signIns).toEqual([]);
+    expect(tv.results).toEqual([]);
+  });
+
   it('keeps the registration across a restart', async () => {
     const tv = await startLinkedTv([ana]);
 

@@ -28,6 +28,8 @@ export class UploadQueue {
 
   private async sendUpload(upload: Upload): Promise<void> {
     const {stateStore} = this.context;
+    // Otherwise a power cut could leave the server with a result that the TV has no record of.
+    await stateStore.saveState();
     let isDropped = false;
     try {
       await this.api.sendUpload(upload);
