@@ -67,6 +67,10 @@ for (const {locale, texts, hostTexts} of LOCALES) {
       await phone.tapButton(texts.addConnection.test);
       await captureState(phone, 'add-refused', texts.errors.credentialRefused);
 
+      await phone.tapButton(matchPrefix(texts.link.connection));
+      await captureState(phone, 'add-discard', hostTexts.unsaved.message);
+      await phone.tapButton(hostTexts.unsaved.keepEditing);
+
       await apiKey.fill(hostaway.credential.clientSecret);
       await phone.tapButton(texts.addConnection.test);
       await captureState(
