@@ -90,7 +90,7 @@ describe('"Check out now" (rule 7)', () => {
     expect(tv.view.screen).toBe('roomReady');
   });
 
-  it("stays the checkout while it is queued, so the host's later sign-out spares the next viewer", async () => {
+  it("takes precedence while it is queued, so the host's later sign-out does not clear the next viewer", async () => {
     const ana = createStay('Ana', -5, 15);
     const tv = await startLinkedTv([ana]);
     tv.server.setFault({type: 'unreachable'}, TV_ROUTES.createOverride);

@@ -92,7 +92,7 @@ describe("the TV's storage", () => {
     expect(tv.view.stay?.id).toBe(mateo.id);
   });
 
-  it('holds a result before the server receives it', async () => {
+  it('stores a result before it is uploaded', async () => {
     const tv = await startLinkedTv([ana]);
     const setItem = tv.storage.setItem.bind(tv.storage);
     tv.storage.setItem = (key, value) =>
