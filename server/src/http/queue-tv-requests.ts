@@ -52,7 +52,7 @@ export function createRequestQueue(
       return;
     }
     route.handler = async function (request, reply) {
-      // A TV keeps a refused write and repeats it, but a refused read leaves its schedule outdated.
+      // A refused write can be repeated later, but a refused read leaves a TV's schedule outdated.
       if (request.method !== 'GET' && limit.pendingCount >= MAX_QUEUE_LENGTH) {
         return reply.status(QUEUE_FULL_ERROR.statusCode).send(QUEUE_FULL_ERROR);
       }
